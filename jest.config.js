@@ -1,0 +1,36 @@
+const NODE_TEST_DIRECTORIES = '{core,dev,persistence,plugins,bundle}';
+
+const nodeProject = {
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: [`<rootDir>/test/${NODE_TEST_DIRECTORIES}/**/*.test.ts`],
+  transform: {
+    '\\.[jt]s$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [['@babel/preset-env', { targets: { node: 'current' } }], '@babel/preset-typescript'],
+      },
+    ],
+  },
+  transformIgnorePatterns: ['/node_modules/(?!image-dimensions)'],
+};
+
+const createPhoneProject = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}', `!<rootDir>/test/${NODE_TEST_DIRECTORIES}/**`],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  globalSetup: '<rootDir>/test/support/compile-styles.js',
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup-native.js'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|nativewind|@gorhom|@shopify/flash-list|@reduxjs|immer|react-redux|react-error-boundary|image-dimensions|color))',
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+module.exports = {
+  projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
+  testTimeout: 120_000,
+};
