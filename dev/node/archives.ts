@@ -1,0 +1,36 @@
+import { createWriteStream } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
+import yauzl from 'yauzl';
+
+import type { ArchiveEntry, Archives } from '../../src/services/archives';
+import { createStorageRoot, type StorageRoot } from './storage-root';
+
+/** Decodes names as UTF-8 with or without the archive's flag, as the phone libraries do. */
+function toArchiveEntry(entry: yauzl.Entry): ArchiveEntry {
+  const path = entry.fileNameRaw.toString('utf8');
+  return { path, bytes: entry.uncompressedSize, isDirectory: path.endsWith('/'), isEncrypted: entry.isEncrypted() };
+}
+
+export function createNodeArchives(root: StorageRoot): Archives {
+  const openArchive = (archivePath: string) =>
+    yauzl.openPromise(root.resolvePath(archivePath), { decodeStrings: false });
+
+  return {
+    async listEntries(archivePath) {
+      const entries: ArchiveEntry[] = [];
+      for await (const entry of (await openArchive(archivePath)).eachEntry()) entries.push(toArchiveEntry(entry));
+      return entries;
+    },
+    async extract(archivePath, outputDirectory, { signal, onProgress }) {
+      const outputRoot = createStorageRoot(root.resolvePath(outputDirectory));
+      const archive = await openArchive(archivePath);
+      for await (const entry of archive.eachEntry()) {
+        const { path, isDirectory } = toArchiveEntry(entry);
+        if (isDirectory) continue;
+        const outputPath = await outputRoot.prepareOutputPath(path);
+        await pipeline(await archive.openReadStreamPromise(entry), createWriteStream(outputPath), { signal });
+        onProgress(archive.entriesRead / archive.entryCount);
+      }
+    },
+  };
+}
