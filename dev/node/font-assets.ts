@@ -2,7 +2,11 @@ import { readFile } from 'node:fs/promises';
 
 import type { FontAssets } from '../../src/services/rendering';
 
-/** A font id is the path of a file below `@fontsource/`, such as `inter/files/inter-latin-400-normal.woff2`. */
+/** A font id is a path in the project's `assets/`, or below `@fontsource/`. */
+function resolveFontPath(fontId: string): string {
+  return require.resolve(fontId.startsWith('assets/') ? `../../${fontId}` : `@fontsource/${fontId}`);
+}
+
 export const nodeFontAssets: FontAssets = {
-  readFontBase64: async (fontId) => readFile(require.resolve(`@fontsource/${fontId}`), 'base64'),
+  readFontBase64: async (fontId) => readFile(resolveFontPath(fontId), 'base64'),
 };
