@@ -6,8 +6,8 @@ module.exports = async function compileStyles() {
   process.env.NATIVEWIND_OS = 'ios';
   const postcss = require('postcss');
   const tailwindcss = require('tailwindcss');
-  const root = path.dirname(__dirname);
-  const source = fs.readFileSync(path.join(root, 'global.css'), 'utf8');
+  const root = path.join(__dirname, '../..');
+  const source = fs.readFileSync(path.join(root, 'src/styles/global.css'), 'utf8');
   const { css } = await postcss([tailwindcss(path.join(root, 'tailwind.config.js'))]).process(source, {
     from: undefined,
   });

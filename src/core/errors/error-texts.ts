@@ -73,7 +73,7 @@ export const ERROR_TEXTS: Record<ErrorCode, ErrorText> = {
   },
   printTimedOut: {
     title: 'The PDF took too long',
-    advice: 'Your phone stopped responding while laying out the pages. Try again, and keep Chatfolio open.',
+    advice: 'Your phone stopped responding while laying out the pages. Close Chatfolio, open it again and retry.',
   },
   fileMissing: { title: 'This file is gone', advice: 'It is no longer on this phone. Export the chat again.' },
   unexpected: { title: 'Something went wrong', advice: 'Nothing was lost. Please try again.' },
