@@ -1,0 +1,22 @@
+import { Stack } from 'expo-router';
+import type { PropsWithChildren } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useTheme } from '../../contexts/theme-context';
+
+/** A stack navigator whose screens draw their own headers. */
+export function AppStack({ children }: PropsWithChildren) {
+  const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        contentStyle: { backgroundColor: colors.background },
+        animation: isMotionReduced ? 'none' : 'default',
+      }}
+    >
+      {children}
+    </Stack>
+  );
+}

@@ -1,0 +1,28 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import { useGoBack } from '../../hooks/use-go-back';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+
+interface ScreenHeaderProps {
+  title?: string;
+  /** Replaces going back to the previous screen. */
+  onBack?(): void;
+}
+
+/** A back chevron, then `title` or `children`, over an accent hairline. */
+export function ScreenHeader({ title, onBack, children }: PropsWithChildren<ScreenHeaderProps>) {
+  const goBack = useGoBack();
+  return (
+    <View className="min-h-[64px] flex-row items-center gap-1 border-b border-accent px-2 py-2">
+      <IconButton icon="chevron-back" label="Back" color="accent" size={26} onPress={onBack ?? goBack} />
+      {title !== undefined && (
+        <AppText role="heading" variant="title" numberOfLines={1} className="flex-1">
+          {title}
+        </AppText>
+      )}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,17 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { BackHandler } from 'react-native';
+
+/** While `isEnabled` and the screen has focus, Android's back button calls `onBack` and does not navigate. */
+export function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (!isEnabled) return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isEnabled, onBack]),
+  );
+}
