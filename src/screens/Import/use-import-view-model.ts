@@ -1,0 +1,87 @@
+import { useFocusEffect, useRouter } from 'expo-router';
+import { useCallback, useEffect, useRef, useState } from 'react';
+
+import { useServices } from '../../contexts/services-context';
+import { getErrorCode, toAppError, type ErrorCode } from '../../core/errors/app-error';
+import type { ImportProgress } from '../../core/importer/import-progress';
+import type { ImportSource } from '../../services/import-sources';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { dequeueSource, runImport } from '../../store/import-thunks';
+import { sourceEnqueued } from '../../store/imports-slice';
+
+export type ImportState =
+  | { status: 'idle' }
+  | { status: 'running'; sourceName: string; progress: ImportProgress; isCancelling: boolean }
+  | { status: 'failed'; sourceName: string; errorCode: ErrorCode }
+  | { status: 'finished'; importId: string };
+
+const INITIAL_PROGRESS: ImportProgress = { stage: 'copying', fraction: 0, lineCount: 0, mediaCount: 0 };
+
+function getSourceName(source: ImportSource): string {
+  if (source.kind === 'directory') return source.name;
+  return source.files.length > 1 ? `${source.files.length} files` : (source.files[0]?.name ?? '');
+}
+
+export function useImportViewModel() {
+  const { picker } = useServices();
+  const dispatch = useAppDispatch();
+  const router = useRouter();
+  const hasPendingSource = useAppSelector(({ imports }) => imports.pendingSources.length > 0);
+  const [state, setState] = useState<ImportState>({ status: 'idle' });
+  const controllerRef = useRef<AbortController | null>(null);
+  const isPickerOpenRef = useRef(false);
+
+  const importNextSource = useCallback(async () => {
+    const source = dispatch(dequeueSource());
+    if (!source) return;
+    const sourceName = getSourceName(source);
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    const onProgress = (progress: ImportProgress) =>
+      setState({ status: 'running', sourceName, progress, isCancelling: signal.aborted });
+
+    onProgress(INITIAL_PROGRESS);
+    try {
+      const { id } = await dispatch(runImport(source, { signal, onProgress }));
+      setState({ status: 'finished', importId: id });
+    } catch (error) {
+      setState(signal.aborted ? { status: 'idle' } : { status: 'failed', sourceName, errorCode: getErrorCode(error) });
+    }
+  }, [dispatch]);
+
+  // A share that arrives during an import waits for it. Both chats are kept, and the last one opens.
+  useFocusEffect(
+    useCallback(() => {
+      if (state.status === 'running') return;
+      if (hasPendingSource) void importNextSource();
+      else if (state.status === 'finished') router.replace(`/chat/${state.importId}`);
+    }, [state, hasPendingSource, importNextSource, router]),
+  );
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  async function chooseSource(pickSource: () => Promise<ImportSource | null>) {
+    if (isPickerOpenRef.current) return;
+    isPickerOpenRef.current = true;
+    try {
+      const source = await pickSource();
+      if (source) dispatch(sourceEnqueued(source));
+    } catch (error) {
+      setState({ status: 'failed', sourceName: '', errorCode: toAppError(error, 'sourceUnreadable').code });
+    } finally {
+      isPickerOpenRef.current = false;
+    }
+  }
+
+  function cancelImport() {
+    controllerRef.current?.abort();
+    setState((current) => (current.status === 'running' ? { ...current, isCancelling: true } : current));
+  }
+
+  return {
+    state,
+    chooseFiles: () => chooseSource(() => picker.pickFiles()),
+    chooseDirectory: () => chooseSource(() => picker.pickDirectory()),
+    cancelImport,
+  };
+}

@@ -1,0 +1,24 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Provider } from 'react-redux';
+
+import { NoticeProvider } from '../../contexts/notice-context';
+import { ThemeProvider } from '../../contexts/theme-context';
+import { RootNavigator } from './RootNavigator';
+import { useRootLayoutViewModel } from './use-root-layout-view-model';
+
+export function RootLayout() {
+  const { store, isReady } = useRootLayoutViewModel();
+  if (!isReady) return null;
+
+  return (
+    <Provider store={store}>
+      <GestureHandlerRootView>
+        <ThemeProvider>
+          <NoticeProvider>
+            <RootNavigator />
+          </NoticeProvider>
+        </ThemeProvider>
+      </GestureHandlerRootView>
+    </Provider>
+  );
+}
