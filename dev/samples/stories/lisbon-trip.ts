@@ -1,0 +1,52 @@
+import { ENGLISH_SMALL_TALK } from './english-small-talk';
+import type { Story } from './story';
+
+const [THEO, MARTA, JONAS, AMIRA, RUI] = [0, 1, 2, 3, 4];
+
+export const LISBON_TRIP: Story = {
+  groupName: 'Lisbon trip',
+  people: ['Theo', 'Marta', 'Jonas', 'Amira', '+44 7700 900123'],
+  smallTalk: ENGLISH_SMALL_TALK,
+  opening: [
+    [null, 'Marta created group "Lisbon trip"'],
+    [MARTA, 'Landed! Meet you at the tram stop', { at: '17:10' }],
+    [THEO, 'On my way. Who has the keys?'],
+    [JONAS, 'Me. Third floor, and there is no lift 😅', { isReply: true }],
+    [MARTA, 'Sunset from the castle 😍', { at: '18:42', photo: { subject: 'city', light: 'sunset' } }],
+    [THEO, 'Worth *every* step', { isEdited: true, isReply: true }],
+    [JONAS, '', { attachment: 'voice' }],
+    [AMIRA, 'Dinner tonight?', { poll: { Sardines: 4, Pizza: 1 } }],
+    [AMIRA, 'نلتقي عند الساعة الثامنة'],
+    [AMIRA, 'Sorry, that was for my mum. See you at eight!'],
+    [THEO, '', { attachment: 'sticker' }],
+    [null, 'Marta added +44 7700 900123', { at: '09:05' }],
+    [RUI, 'Morning all, Rui here. I can drive us to Sintra, the van seats six'],
+    [MARTA, '@\u2068Jonas\u2069 did you get the palace tickets?'],
+    [JONAS, '', { attachment: 'document', fileName: 'Sintra tickets.pdf' }],
+    [JONAS, 'Entry is at ~10:00~ *10:30*. Booking code ```LX-48K2```', { isReply: true }],
+    [THEO, 'The walk up looks _lovely_: https://example.org/walks/sintra'],
+    [AMIRA, '', { isDeleted: true }],
+    [AMIRA, 'Made it to the top', { at: '12:20', photo: { subject: 'mountains', light: 'day' } }],
+    [RUI, 'Wind warning for the coast from 3 pm. Keep back from the cliff edge.', { isForwarded: true }],
+    [
+      THEO,
+      'The edge of Europe',
+      { at: '15:40', photo: { subject: 'coast', light: 'day', isPortrait: true, hasExif: true } },
+    ],
+    [MARTA, 'Listen to those waves', { attachment: 'video' }],
+    [JONAS, '', { attachment: 'gif' }],
+    [RUI, '', { at: '19:15', attachment: 'contact' }],
+    [RUI, 'That is Inês, who runs the fado place. Book on +351 210 000 142 or ines@example.org'],
+    [MARTA, 'Table for five at nine 🎶'],
+    [AMIRA, 'Walking home', { at: '22:40', photo: { subject: 'city', light: 'night' } }],
+    [JONAS, 'The airline found my suitcase. It went to Porto without me 🧳', { at: '09:30' }],
+    [THEO, 'Did they give you a reference?'],
+    [JONAS, 'Claim number 4471902356. If they call it will be from 020 7946 0958', { isReply: true }],
+    [MARTA, 'Plan for today:\n1. Custard tarts in Belém\n2. The tile museum\n3. More custard tarts'],
+    [THEO, 'No notes 👏'],
+    [AMIRA, '', { attachment: 'voice' }],
+    [MARTA, 'Last evening. Same time next year?', { at: '18:50', photo: { subject: 'coast', light: 'sunset' } }],
+    [JONAS, 'Only if the flat has a lift'],
+    [RUI, '❤️'],
+  ],
+};

@@ -1,0 +1,72 @@
+import { imageDimensionsFromData } from 'image-dimensions';
+
+import type { FileSystem } from '../../services/file-system';
+import { isJpegTransposed } from './jpeg-orientation';
+import type { MediaFile, MediaType } from './model';
+
+export interface MediaMetadata {
+  /** For voice notes, videos and GIFs. */
+  durationSec: number | null;
+  /** For photos and stickers, as displayed: after the EXIF orientation. */
+  widthPx: number | null;
+  heightPx: number | null;
+}
+
+type RangeReader = Pick<FileSystem, 'readRange'>;
+
+const NO_METADATA: MediaMetadata = { durationSec: null, widthPx: null, heightPx: null };
+
+/** A camera puts EXIF, XMP and colour profile blocks before the dimensions; the messenger's own photos have none. */
+const IMAGE_HEADER_READ_BYTES = [4 * 1024, 128 * 1024, 2 * 1024 * 1024];
+
+async function readImageMetadata(files: RangeReader, file: MediaFile): Promise<MediaMetadata> {
+  for (const length of IMAGE_HEADER_READ_BYTES) {
+    const header = await files.readRange(file.path, 0, length);
+    const { width, height } = imageDimensionsFromData(header) ?? {};
+    if (width && height) {
+      const [widthPx, heightPx] = isJpegTransposed(header) ? [height, width] : [width, height];
+      return { durationSec: null, widthPx, heightPx };
+    }
+    if (header.length < length) break;
+  }
+  return NO_METADATA;
+}
+
+async function readPlaybackMetadata(files: RangeReader, file: MediaFile): Promise<MediaMetadata> {
+  // mediabunny is large, and many chats have no audio or video.
+  const { ADTS, CustomSource, Input, MP3, MP4, OGG, QTFF, WAVE } = await import('mediabunny');
+  const source = new CustomSource({
+    getSize: () => file.bytes,
+    read: (start, end) => files.readRange(file.path, start, end - start),
+    prefetchProfile: 'fileSystem',
+    // A failed prefetch does not affect the result.
+    handleUnhandledError: () => undefined,
+  });
+  const input = new Input({ source, formats: [OGG, MP4, QTFF, WAVE, MP3, ADTS] });
+  try {
+    const durationSec = (await input.getDurationFromMetadata()) ?? (await input.computeDuration());
+    return durationSec > 0 && Number.isFinite(durationSec) ? { ...NO_METADATA, durationSec } : NO_METADATA;
+  } finally {
+    input.dispose();
+  }
+}
+
+const METADATA_READERS: Partial<Record<MediaType, typeof readImageMetadata>> = {
+  photo: readImageMetadata,
+  sticker: readImageMetadata,
+  voice: readPlaybackMetadata,
+  video: readPlaybackMetadata,
+  gif: readPlaybackMetadata,
+};
+
+const metadataCache = new WeakMap<MediaFile, Promise<MediaMetadata>>();
+
+/** Reads only byte ranges, once for each `file` object. A damaged or missing file gives nulls; it never rejects. */
+export function readMediaMetadata(files: RangeReader, type: MediaType, file: MediaFile): Promise<MediaMetadata> {
+  let metadata = metadataCache.get(file);
+  if (!metadata) {
+    metadata = METADATA_READERS[type]?.(files, file).catch(() => NO_METADATA) ?? Promise.resolve(NO_METADATA);
+    metadataCache.set(file, metadata);
+  }
+  return metadata;
+}
