@@ -46,7 +46,12 @@ export function describeMedia(
       ? { type: 'unknown', fileName: null, present: false }
       : { type, fileName: details.fileName ?? null, present: false };
   }
-  const attachment = { type, originalName: details.fileName ?? CONTACT_FILE_NAME, sentAt, serialNumber: index };
+  const attachment: Attachment = {
+    type,
+    originalName: details.fileName ?? CONTACT_FILE_NAME,
+    sentAt,
+    serialNumber: index,
+  };
   return platform === 'android'
     ? { type: type === 'gif' ? 'video' : type, fileName: getAndroidFileName(attachment), present: true }
     : { type, fileName: getIosFileName(attachment), present: true };
