@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../chat/model';
+import type { CalendarDate, MediaType } from '../chat/model';
 import type { Clock } from '../format/dates';
 
 export const EXPORT_FORMATS = ['pdf', 'web'] as const;
@@ -66,3 +66,10 @@ export const DEFAULT_EXPORT_OPTIONS: ExportOptions = {
   order: 'asc',
   clock: 'h24',
 };
+
+/** Videos, GIFs, documents and contacts are tiles, which no option leaves out. */
+export function isMediaTypeIncluded(type: MediaType, options: ExportOptions): boolean {
+  if (type === 'photo') return options.includePhotos;
+  if (type === 'sticker') return options.includeStickers;
+  return type !== 'voice' || options.includeVoice;
+}
