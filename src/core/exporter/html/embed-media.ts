@@ -1,5 +1,6 @@
 import type { CoreServices } from '../../../services/core-services';
 import type { EncodedImage, ImageEncodingOptions } from '../../../services/rendering';
+import { readMediaMetadata } from '../../chat/media-metadata';
 import type { MediaFile } from '../../chat/model';
 import { getErrorCode } from '../../errors/app-error';
 import type { DocumentAttachment } from '../document/model';
@@ -49,5 +50,6 @@ export async function embedMedia(
   if (!file) return null;
   if (type === 'photo') return embedImage(services, file, { maxEdgePx: photoEdgePx, format: 'jpeg', quality });
   if (type === 'sticker') return embedImage(services, file, { maxEdgePx: stickerEdgePx, format: 'png', quality });
-  return { kind: 'tile', durationSec: null };
+  const { durationSec } = await readMediaMetadata(services.files, type, file);
+  return { kind: 'tile', durationSec };
 }

@@ -1,0 +1,53 @@
+import { LIGHT_PALETTE } from '../../html/styles/palette';
+import { renderFilledOwnBubbleCss, type Look } from './look';
+
+/** Grey and blue bubbles with tails on white, and names above them. */
+export const IOS_LOOK: Look = {
+  arrangement: 'bubbles',
+  typeface: 'sans',
+  palette: {
+    ...LIGHT_PALETTE,
+    text: '#000000',
+    muted: '#616166',
+    accent: '#0061D5',
+    border: '#D1D1D6',
+    bubble: '#E9E9EB',
+    ownBubble: '#0A69E0',
+    panel: '#FFFFFF',
+  },
+  css: `
+:root {
+  --background: #fff; --surface: #f7f7f9; --field: #e9e9eb; --field-radius: 2rem; --page-width: 44rem;
+  --gutter: 1rem; --bubble-gap: 2px; --bubble-padding: .45em .85em;
+}
+body { font-size: 1rem; line-height: 1.32; letter-spacing: -.011em; }
+.toolbar { background: rgb(247 247 249 / .9); -webkit-backdrop-filter: blur(20px); backdrop-filter: blur(20px); }
+.summary, h1 { text-align: center; }
+.totals, .people { justify-content: center; }
+.totals { max-width: 24rem; margin-inline: auto; gap: 0; padding: .8rem 0; border-radius: 1rem; background: #f2f2f7; }
+.totals li { flex: 1; font-size: .8125rem; }
+.totals li + li { border-left: 1px solid var(--border); }
+.totals b { color: var(--accent); font-size: 1.25rem; }
+.months li a { color: var(--accent); }
+
+.day { padding: 1.7em 0 .2em; font-size: .75em; }
+.notice { margin-block: .7em; font-size: .78em; }
+.bubble { --fill: var(--bubble); border-radius: 1.15em; background: var(--fill); }
+.own { --fill: var(--own-bubble); }
+${renderFilledOwnBubbleCss('#0853B3')}
+.bubble:not(.continued) { margin-top: 1.75em; }
+.bubble > .sender {
+  position: absolute; bottom: calc(100% + .15em); left: 1.1em; max-width: min(80vw, 34rem); overflow: hidden;
+  color: #616166; font-size: .75em; font-weight: 400; text-overflow: ellipsis; white-space: nowrap;
+}
+.own > .sender { left: auto; right: 1.1em; }
+.continued > .sender { display: none; }
+.meta { font-size: .68em; }
+.photo img, .tile, .quote { border-radius: .7em; }
+.bubble::after {
+  content: ''; position: absolute; bottom: 0; left: -6px; width: 18px; height: 18px; background: var(--fill);
+  clip-path: path('M6 0C6 9 5 14 0 18C7 18 12 16 15 13L12 8Z');
+}
+.own::after { left: auto; right: -6px; transform: scaleX(-1); }
+.bubble:has(+ .continued)::after, .day-start:has(+ .continued) .bubble::after { content: none; }`,
+};
