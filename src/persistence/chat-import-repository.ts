@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { SOURCE_KINDS, type ChatImport } from '../core/chat/chat-import';
 import { DATE_ORDERS, EXPORT_PLATFORMS } from '../core/chat/model';
+import { IMPORTS_DIRECTORY } from '../core/storage-paths';
 import type { KeyValueStore } from '../services/key-value-store';
 import { createRecordRepository, type RecordRepository } from './record-repository';
 
@@ -12,7 +13,8 @@ const chatImportSchema = z.object({
   chatName: z.string(),
   isGroup: z.boolean(),
   importedAt: z.iso.datetime(),
-  workDir: z.string(),
+  // The purge deletes this directory, so it must not point anywhere else.
+  workDir: z.string().regex(new RegExp(`^${IMPORTS_DIRECTORY}/[\\w-]+$`)),
   bytes: z.number(),
   messageCount: z.int(),
   mediaCount: z.int(),

@@ -15,7 +15,8 @@ const exportFileSchema = z.object({
   bytes: z.number(),
   pageCount: z.int().nullable(),
   createdAt: z.iso.datetime(),
-  optionsSnapshot: exportOptionsSchema.nullable(),
+  // A snapshot is informational, so an invalid one does not cost the title and the date.
+  optionsSnapshot: exportOptionsSchema.nullable().catch(null),
 });
 
 export function createExportFileRepository(store: KeyValueStore): RecordRepository<ExportFile> {

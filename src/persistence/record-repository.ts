@@ -10,6 +10,8 @@ export interface RecordRepository<StoredRecord> {
   load(id: string): StoredRecord | null;
   /** Skips unreadable records and leaves them stored. */
   loadAll(): StoredRecord[];
+  /** Includes the ids of unreadable records. */
+  listIds(): string[];
   save(id: string, record: StoredRecord): void;
   remove(id: string): void;
 }
@@ -23,8 +25,8 @@ export function createRecordRepository<StoredRecord>(
   const keyPrefix = `${recordType}/`;
   const envelopeSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), record: recordSchema });
 
-  function loadKey(key: string): StoredRecord | null {
-    const json = store.getString(key);
+  function loadRecord(id: string): StoredRecord | null {
+    const json = store.getString(keyPrefix + id);
     if (json === undefined) return null;
     try {
       return envelopeSchema.parse(JSON.parse(json)).record;
@@ -33,14 +35,20 @@ export function createRecordRepository<StoredRecord>(
     }
   }
 
+  function listIds(): string[] {
+    return store
+      .getAllKeys()
+      .filter((key) => key.startsWith(keyPrefix))
+      .map((key) => key.slice(keyPrefix.length));
+  }
+
   return {
-    load: (id) => loadKey(keyPrefix + id),
+    load: loadRecord,
     loadAll: () =>
-      store
-        .getAllKeys()
-        .filter((key) => key.startsWith(keyPrefix))
-        .map(loadKey)
+      listIds()
+        .map(loadRecord)
         .filter((record) => record !== null),
+    listIds,
     save: (id, record) => store.setString(keyPrefix + id, JSON.stringify({ formatVersion: FORMAT_VERSION, record })),
     remove: (id) => store.remove(keyPrefix + id),
   };

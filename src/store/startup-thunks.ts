@@ -1,4 +1,4 @@
-import { getRemainingDays } from '../core/library/import-retention';
+import { isImportExpired } from '../core/library/import-retention';
 import { reconcileExportFiles } from '../core/library/reconcile-export-files';
 import { IMPORTS_DIRECTORY, TEMPORARY_DIRECTORY } from '../core/storage-paths';
 import type { AppThunk } from './create-store';
@@ -20,13 +20,23 @@ const reconcileLibrary: CleanupStep = async (dispatch, getState, { services, exp
 
 const deleteExpiredImports: CleanupStep = async (dispatch, getState) => {
   for (const chatImport of selectChatImports(getState())) {
-    if (getRemainingDays(chatImport, Date.now()) <= 0) await dispatch(deleteChatImport(chatImport));
+    if (isImportExpired(Date.parse(chatImport.importedAt), Date.now())) await dispatch(deleteChatImport(chatImport));
   }
 };
 
-const deleteUnindexedImports: CleanupStep = async (_dispatch, getState, { services: { files } }) => {
-  for (const importId of await files.listNames(IMPORTS_DIRECTORY)) {
-    if (!selectChatImport(getState(), importId)) await files.delete(`${IMPORTS_DIRECTORY}/${importId}`);
+/** An unreadable record has no import date, so the modification time of its work directory decides. */
+const removeExpiredUnreadableRecords: CleanupStep = async (_dispatch, getState, { services, chatImportRepository }) => {
+  for (const importId of chatImportRepository.listIds()) {
+    if (selectChatImport(getState(), importId)) continue;
+    const info = await services.files.getInfo(`${IMPORTS_DIRECTORY}/${importId}`);
+    if (info === null || isImportExpired(info.modifiedAtMs, Date.now())) chatImportRepository.remove(importId);
+  }
+};
+
+const deleteUnindexedImports: CleanupStep = async (_dispatch, _getState, { services, chatImportRepository }) => {
+  const indexedIds = new Set(chatImportRepository.listIds());
+  for (const importId of await services.files.listNames(IMPORTS_DIRECTORY)) {
+    if (!indexedIds.has(importId)) await services.files.delete(`${IMPORTS_DIRECTORY}/${importId}`);
   }
 };
 
@@ -39,6 +49,7 @@ const CLEANUP_STEPS = [
   deletePartialFiles,
   deleteSystemCopies,
   deleteExpiredImports,
+  removeExpiredUnreadableRecords,
   deleteUnindexedImports,
   reconcileLibrary,
 ];

@@ -1,9 +1,10 @@
 import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { ScreenPortal } from '../ScreenPortal';
 
 interface AppDialogProps {
   title: string;
@@ -22,7 +23,7 @@ const DIALOG_STYLE = { borderRadius: 20, maxHeight: '90%' } as const;
 export function AppDialog(props: PropsWithChildren<AppDialogProps>) {
   const { title, confirmLabel, isDestructive, isConfirmDisabled, isDismissable = true, onConfirm, onCancel } = props;
   return (
-    <Portal>
+    <ScreenPortal>
       <KeyboardAvoidingView behavior="padding" className="flex-1">
         <View className="flex-1">
           <Dialog visible dismissable={isDismissable} dismissableBackButton onDismiss={onCancel} style={DIALOG_STYLE}>
@@ -47,6 +48,6 @@ export function AppDialog(props: PropsWithChildren<AppDialogProps>) {
           </Dialog>
         </View>
       </KeyboardAvoidingView>
-    </Portal>
+    </ScreenPortal>
   );
 }

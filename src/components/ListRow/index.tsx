@@ -27,7 +27,7 @@ export function ListRow(props: ListRowProps) {
   const content = (
     <>
       {icon ? <Icon name={icon} color={isDestructive ? 'danger' : 'accent'} /> : leading}
-      <View className="shrink grow">
+      <View className="flex-1">
         <AppText variant="bodyMedium" tone={isDestructive ? 'danger' : 'text'}>
           {label}
         </AppText>

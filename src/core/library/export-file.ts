@@ -21,3 +21,5 @@ export interface ExportFile {
 export const FILE_EXTENSIONS: Record<ExportFormat, string> = { pdf: '.pdf', web: '.html' };
 
 export const MIME_TYPES: Record<ExportFormat, string> = { pdf: 'application/pdf', web: 'text/html' };
+
+export const FORMAT_NAMES: Record<ExportFormat, string> = { pdf: 'PDF', web: 'Web page' };

@@ -3,6 +3,7 @@ import { Provider } from 'react-redux';
 
 import { NoticeProvider } from '../../contexts/notice-context';
 import { ThemeProvider } from '../../contexts/theme-context';
+import { AppErrorBoundary } from './AppErrorBoundary';
 import { RootNavigator } from './RootNavigator';
 import { useRootLayoutViewModel } from './use-root-layout-view-model';
 
@@ -15,7 +16,9 @@ export function RootLayout() {
       <GestureHandlerRootView>
         <ThemeProvider>
           <NoticeProvider>
-            <RootNavigator />
+            <AppErrorBoundary>
+              <RootNavigator />
+            </AppErrorBoundary>
           </NoticeProvider>
         </ThemeProvider>
       </GestureHandlerRootView>

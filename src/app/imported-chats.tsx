@@ -1,0 +1,1 @@
+export { ImportedChatsScreen as default } from '../screens/ImportedChats';

@@ -1,0 +1,55 @@
+import { useCallback, useRef, useState } from 'react';
+
+import type { ExportFile } from '../core/library/export-file';
+import { deleteExportFile, renameExportFile, shareExportFile } from '../store/library-thunks';
+import { useStorageAction } from './use-storage-action';
+
+export type FileAction = 'showMenu' | 'share' | 'rename' | 'delete';
+
+interface FilePrompt {
+  action: Exclude<FileAction, 'share'>;
+  file: ExportFile;
+}
+
+/** The state of Share, Rename and Delete. `FileActionPrompt` renders it. */
+export function useFileActions(onDeleted?: () => void) {
+  const runStorageAction = useStorageAction();
+  const [prompt, setPrompt] = useState<FilePrompt | null>(null);
+  const isBusyRef = useRef(false);
+
+  // A second tap would open a second share sheet, or move a file that has already moved.
+  const runExclusively: typeof runStorageAction = useCallback(
+    async (thunk, failureText) => {
+      if (isBusyRef.current) return false;
+      isBusyRef.current = true;
+      const hasSucceeded = await runStorageAction(thunk, failureText);
+      isBusyRef.current = false;
+      return hasSucceeded;
+    },
+    [runStorageAction],
+  );
+
+  const startAction = useCallback(
+    (action: FileAction, file: ExportFile) => {
+      setPrompt(action === 'share' ? null : { action, file });
+      if (action === 'share') void runExclusively(shareExportFile(file), 'The file could not be shared.');
+    },
+    [runExclusively],
+  );
+
+  const closePrompt = () => setPrompt(null);
+
+  /** The dialog stays open after a failure, so that the typed title is kept. */
+  async function renameFile(file: ExportFile, title: string) {
+    if (await runExclusively(renameExportFile(file, title), 'The file could not be renamed.')) closePrompt();
+  }
+
+  async function deleteFile(file: ExportFile) {
+    closePrompt();
+    if (await runExclusively(deleteExportFile(file.id), 'The file could not be deleted.')) onDeleted?.();
+  }
+
+  return { prompt, startAction, closePrompt, renameFile, deleteFile };
+}
+
+export type FileActions = ReturnType<typeof useFileActions>;

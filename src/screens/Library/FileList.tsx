@@ -1,0 +1,60 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { AppText } from '../../components/AppText';
+import type { ExportFile } from '../../core/library/export-file';
+import { FileRow, type FileRowProps } from './FileRow';
+
+interface FileListProps extends Pick<FileRowProps, 'nowMs' | 'onOpen' | 'onAction'> {
+  files: readonly ExportFile[];
+  header: ReactElement;
+  emptyState: ReactElement;
+}
+
+/** With it on, a new export would be inserted above the visible rows. */
+const POSITION_KEEPING = { disabled: true };
+
+function RowDivider() {
+  return <View className="mx-6 h-px bg-border" />;
+}
+
+export function FileList({ files, header, emptyState, ...rowProps }: FileListProps) {
+  const listRef = useRef<FlashListRef<ExportFile>>(null);
+  const openRowRef = useRef<SwipeableMethods | null>(null);
+
+  const setOpenRow = useCallback((row: SwipeableMethods | null) => {
+    if (openRowRef.current !== row) openRowRef.current?.close();
+    openRowRef.current = row;
+  }, []);
+
+  const firstFileId = files[0]?.id;
+  useEffect(() => listRef.current?.scrollToTop(), [firstFileId]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={files}
+      keyExtractor={(file) => file.id}
+      renderItem={({ item }) => <FileRow {...rowProps} file={item} onSwipeOpen={setOpenRow} />}
+      ItemSeparatorComponent={RowDivider}
+      ListHeaderComponent={
+        <>
+          {header}
+          {files.length > 0 && (
+            <AppText role="heading" variant="captionStrong" tone="textMuted" className="px-6 pt-3">
+              Files
+            </AppText>
+          )}
+        </>
+      }
+      ListEmptyComponent={emptyState}
+      maintainVisibleContentPosition={POSITION_KEEPING}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      automaticallyAdjustKeyboardInsets
+      onScrollBeginDrag={() => setOpenRow(null)}
+    />
+  );
+}
