@@ -6,7 +6,7 @@ import type { StoragePath } from '../services/file-system';
 import type { SourceReader } from '../services/import-sources';
 import { isExternalStorageUri, listFilesRecursively } from './directory-listing';
 import { nativeFileSystem } from './file-system';
-import { prepareOutputFile } from './file-uris';
+import { prepareOutputFile, resolveUri } from './file-uris';
 import { deleteStaleInboxFiles } from './inbox';
 import { deleteEarlierStagedCopies, deleteStagedCopy, reserveStagingPath } from './staging';
 
@@ -19,9 +19,11 @@ const LIBRARY_CACHE_DIRECTORIES: StoragePath[] = ['cache/Print', 'cache/ImageMan
  */
 async function resolveListableDirectory(uri: string): Promise<string> {
   if (!uri.startsWith('content:') || isExternalStorageUri(uri)) return uri;
-  const copyUri = prepareOutputFile(reserveStagingPath(uri)).uri;
-  await new Directory(uri).copy(new Directory(copyUri));
-  return copyUri;
+  const stagingDirectory = new Directory(resolveUri(reserveStagingPath(uri)));
+  stagingDirectory.create({ intermediates: true });
+  await new Directory(uri).copy(stagingDirectory);
+  const [copy = stagingDirectory] = stagingDirectory.list();
+  return copy.uri;
 }
 
 export const nativeSourceReader: SourceReader = {
