@@ -1,0 +1,28 @@
+import type { FileSystem } from '../../services/file-system';
+import { AppError } from '../errors/app-error';
+
+export const MAX_TRANSCRIPT_BYTES = 100 * 1024 * 1024;
+export const MAX_FILE_COUNT = 200_000;
+
+export function assertTranscriptSize(bytes: number): void {
+  if (bytes > MAX_TRANSCRIPT_BYTES) {
+    throw new AppError('transcriptTooLarge', `transcript bytes ${bytes} exceed ${MAX_TRANSCRIPT_BYTES}`);
+  }
+}
+
+export function assertFileCount(fileCount: number): void {
+  if (fileCount > MAX_FILE_COUNT) {
+    throw new AppError('tooManyFiles', `fileCount ${fileCount} exceeds ${MAX_FILE_COUNT}`);
+  }
+}
+
+export function sumBytes(entries: readonly { bytes: number | null }[]): number {
+  return entries.reduce((sum, { bytes }) => sum + (bytes ?? 0), 0);
+}
+
+export async function assertFreeSpace(files: FileSystem, requiredBytes: number): Promise<void> {
+  const freeBytes = await files.getFreeBytes();
+  if (requiredBytes > freeBytes) {
+    throw new AppError('storageFull', `requiredBytes ${requiredBytes} exceed freeBytes ${freeBytes}`);
+  }
+}

@@ -1,0 +1,95 @@
+import type { Message } from '../chat/model';
+import {
+  createAttachment,
+  createOmittedMedia,
+  readDeleted,
+  removeEditedMarker,
+  splitFirstLine,
+  type FindFile,
+} from './common-content';
+import { stripMarks } from './direction-marks';
+import type { MarkerLearner } from './marker-learner';
+import {
+  ATTACHED_MARKERS,
+  ATTACHED_PREFIX,
+  ATTACHED_SUFFIX,
+  MEDIA_STEM_PATTERN,
+  OMITTED_MARKERS,
+} from './marker-words';
+import { isGeneratedAndroidName, isRepeatedName } from './media-names';
+import { readPoll } from './polls';
+
+export interface AndroidContext {
+  findFile: FindFile;
+  attachedMarkers: MarkerLearner;
+  omittedMarkers: MarkerLearner;
+}
+
+interface AttachmentLine {
+  fileName: string;
+  marker: string;
+  isKnown: boolean;
+}
+
+const MAX_MARKER_LINE_LENGTH = 320;
+const PLACEHOLDER_PATTERN = /^<([^<>\d=/]{4,80})>$/;
+
+/** The last characters of the lines that `splitAttachmentLine` and `PLACEHOLDER_PATTERN` accept. */
+const MARKER_LINE_ENDINGS = `)>\u200e\u200f\u202c${ATTACHED_SUFFIX.slice(-1)}`;
+const MARKER_LINE_STARTS = `(\u200e\u200f\u202b${ATTACHED_PREFIX[0]}`;
+
+function splitAttachmentLine(line: string): AttachmentLine | null {
+  if (line.startsWith(ATTACHED_PREFIX)) {
+    return { fileName: line.slice(ATTACHED_PREFIX.length), marker: ATTACHED_PREFIX, isKnown: true };
+  }
+  if (line.endsWith(ATTACHED_SUFFIX)) {
+    return { fileName: line.slice(0, -ATTACHED_SUFFIX.length), marker: ATTACHED_SUFFIX, isKnown: true };
+  }
+  const groups = (/^(?<name>.+)\((?<marker>[^()]+)\)$/.exec(line) ?? /^\((?<marker>[^()]+)\) (?<name>.+)$/.exec(line))
+    ?.groups;
+  if (!groups?.name || !groups.marker) return null;
+  return { fileName: groups.name.trim(), marker: groups.marker, isKnown: ATTACHED_MARKERS.has(groups.marker) };
+}
+
+/** A document's name is repeated on the line after its marker. */
+function removeRepeatedName(caption: string, fileName: string): string {
+  const [firstLine, otherLines] = splitFirstLine(caption);
+  return firstLine !== '' && isRepeatedName(stripMarks(firstLine).trim(), fileName) ? otherLines : caption;
+}
+
+function proposeMedia(message: Message, { findFile, attachedMarkers, omittedMarkers }: AndroidContext): void {
+  const [firstLine, caption] = splitFirstLine(message.body);
+  if (firstLine.length > MAX_MARKER_LINE_LENGTH) return;
+  const line = stripMarks(firstLine).trim();
+
+  const placeholder = PLACEHOLDER_PATTERN.exec(line)?.[1];
+  if (placeholder) {
+    const isKnown = OMITTED_MARKERS.has(placeholder);
+    const isEvidence = MEDIA_STEM_PATTERN.test(placeholder) || /[^ -~]/.test(placeholder);
+    omittedMarkers.propose(message, createOmittedMedia('', caption), { marker: placeholder, isKnown, isEvidence });
+    return;
+  }
+
+  const attachment = splitAttachmentLine(line);
+  if (!attachment) return;
+  const { fileName, marker, isKnown } = attachment;
+  const content = createAttachment(fileName, removeRepeatedName(caption, fileName), findFile);
+  const isEvidence = Boolean(content.media?.file) || isGeneratedAndroidName(fileName) || fileName.endsWith('.vcf');
+  attachedMarkers.propose(message, content, { marker, isKnown, isEvidence });
+}
+
+/** A cheap test that spares ordinary text the work of `proposeMedia`. */
+function canStartWithMarkerLine(body: string): boolean {
+  const lineBreakIndex = body.indexOf('\n');
+  const lastCharacter = body.charAt((lineBreakIndex < 0 ? body.length : lineBreakIndex) - 1);
+  return MARKER_LINE_ENDINGS.includes(lastCharacter) || MARKER_LINE_STARTS.includes(body.charAt(0));
+}
+
+/** Sets the kind and content of `message`, whose `body` is still the record's. */
+export function classifyAndroidMessage(message: Message, context: AndroidContext): void {
+  const uneditedBody = removeEditedMarker(message.body);
+  if (uneditedBody !== null) Object.assign(message, { body: uneditedBody, isEdited: true });
+  const content = readDeleted(message.body) ?? readPoll(message.body);
+  if (content) Object.assign(message, content);
+  else if (canStartWithMarkerLine(message.body)) proposeMedia(message, context);
+}

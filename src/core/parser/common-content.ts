@@ -1,0 +1,42 @@
+import type { MediaFile, Message } from '../chat/model';
+import { hasMarkAt, startsWithMark, stripMarks } from './direction-marks';
+import { ADMIN_DELETED_PREFIX, DELETED_MARKERS, EDITED_MARKERS, OMITTED_TYPE_PATTERNS } from './marker-words';
+import { getMediaType } from './media-names';
+
+/** Returns the file of the export that the transcript calls `fileName`. */
+export type FindFile = (fileName: string) => MediaFile | null;
+
+/** The fields of a message that its body decides. A missing field keeps its default. */
+export type MessageContent = Partial<Pick<Message, 'kind' | 'body' | 'isEdited' | 'media' | 'pollOptions'>>;
+
+const MAX_DELETED_BODY_LENGTH = 100;
+const DELETED_BODIES = new Set([...DELETED_MARKERS].flatMap((marker) => [marker, `${marker}.`, `${marker}。`]));
+
+export function splitFirstLine(text: string): [firstLine: string, otherLines: string] {
+  const index = text.indexOf('\n');
+  return index < 0 ? [text, ''] : [text.slice(0, index), text.slice(index + 1)];
+}
+
+export function readDeleted(body: string): MessageContent | null {
+  if (body.length > MAX_DELETED_BODY_LENGTH) return null;
+  const words = startsWithMark(body) ? stripMarks(body) : body;
+  if (DELETED_BODIES.has(words)) return { kind: 'deleted', body: '' };
+  return words.startsWith(ADMIN_DELETED_PREFIX) ? { kind: 'deleted', body: words } : null;
+}
+
+/** Returns `body` without its final edited marker, or null when it has none that the word table knows. */
+export function removeEditedMarker(body: string): string | null {
+  const index = body.endsWith('>') ? body.lastIndexOf('<') : -1;
+  if (index < 0 || !EDITED_MARKERS.has(stripMarks(body.slice(index + 1, -1)).replace(/[.。]$/, ''))) return null;
+  return body.slice(0, hasMarkAt(body, index - 1) ? index - 1 : index).trimEnd();
+}
+
+export function createAttachment(fileName: string, caption: string, findFile: FindFile): MessageContent {
+  return { kind: 'media', body: caption, media: { type: getMediaType(fileName), fileName, file: findFile(fileName) } };
+}
+
+/** `typeWords` is the placeholder, where that names a type. */
+export function createOmittedMedia(typeWords: string, caption: string, fileName: string | null = null): MessageContent {
+  const type = OMITTED_TYPE_PATTERNS.find(([pattern]) => pattern.test(typeWords))?.[1] ?? 'unknown';
+  return { kind: 'media', body: caption, media: { type, fileName, file: null } };
+}

@@ -1,0 +1,108 @@
+import { DATE_ORDERS, type DateOrder } from '../chat/model';
+import type { HeaderDate } from './header-date';
+import type { TranscriptRecord } from './header-reader';
+import { readMediaNameDate } from './media-names';
+
+export interface DateOrderDecision {
+  order: DateOrder;
+  /** True when day and month can be swapped and only a preference chose between the two. */
+  isAmbiguous: boolean;
+  /** The number of records whose date is impossible in `order`. */
+  invalidCount: number;
+}
+
+export interface DateOrderHints {
+  /** The device locale. */
+  locale: string;
+  isWebExport: boolean;
+}
+
+/** Consecutive records with one date. */
+interface DateSpan {
+  date: HeaderDate;
+  recordCount: number;
+}
+
+const MEDIA_SAMPLE_RECORD_COUNT = 10_000;
+const YEAR_FIRST_LOCALE_PATTERN = /^(?:ko|eu|ne)\b/i;
+const KOREAN_PATTERN = /[가-힣]/;
+
+export function swapDayAndMonth(order: DateOrder): DateOrder {
+  if (order === 'YMD') return order;
+  return order === 'DMY' ? 'MDY' : 'DMY';
+}
+
+function getLocaleOrder(locale: string): DateOrder {
+  const options = { day: 'numeric', month: 'numeric', timeZone: 'UTC' } as const;
+  const [language] = locale.replaceAll('_', '-').split('-u-');
+  const text = new Intl.DateTimeFormat(`${language}-u-ca-gregory-nu-latn`, options).format(Date.UTC(2024, 10, 25));
+  return text.indexOf('11') < text.indexOf('25') ? 'MDY' : 'DMY';
+}
+
+function listDateSpans(records: readonly TranscriptRecord[]): DateSpan[] {
+  const spans: DateSpan[] = [];
+  let span: DateSpan | undefined;
+  for (const { date } of records) {
+    if (span?.date === date) span.recordCount++;
+    else spans.push((span = { date, recordCount: 1 }));
+  }
+  return spans;
+}
+
+/** Only Korean, Basque and Nepali Android phones write a two-digit year first. */
+function listCandidateOrders({ date, hour }: TranscriptRecord, spans: DateSpan[], locale: string): DateOrder[] {
+  if (date.shape.startsWith('first')) return ['YMD'];
+  if (date.shape.startsWith('last') || hour.family !== 'dash') return ['DMY', 'MDY'];
+  if (KOREAN_PATTERN.test(hour.words)) return ['YMD'];
+  const yearFirstSpans = spans.filter(({ date: { dayNumbers } }) => (dayNumbers.DMY ?? dayNumbers.MDY) === null);
+  const canStartWithYear =
+    YEAR_FIRST_LOCALE_PATTERN.test(locale) || date.shape === 'short. ' || yearFirstSpans.length > spans.length / 5;
+  return canStartWithYear ? [...DATE_ORDERS] : ['DMY', 'MDY'];
+}
+
+function countInvalidRecords(spans: DateSpan[], order: DateOrder): number {
+  return spans.reduce((sum, { date, recordCount }) => sum + (date.dayNumbers[order] === null ? recordCount : 0), 0);
+}
+
+function countMediaNameMatches(records: readonly TranscriptRecord[], order: DateOrder): number {
+  const sample = records.slice(0, MEDIA_SAMPLE_RECORD_COUNT);
+  return sample.filter(({ date, text }) => (readMediaNameDate(text) ?? NaN) === date.dayNumbers[order]).length;
+}
+
+function listDayNumbers(spans: DateSpan[], order: DateOrder): number[] {
+  return spans.flatMap(({ date }) => date.dayNumbers[order] ?? []);
+}
+
+/** A step of one day is normal: timestamps have no zone. */
+function countBackwardSteps(dayNumbers: number[]): number {
+  return dayNumbers.filter((dayNumber, index) => dayNumber < (dayNumbers[index - 1] ?? dayNumber) - 1).length;
+}
+
+function countPeriodDays(dayNumbers: number[]): number {
+  return Math.abs((dayNumbers.at(-1) ?? 0) - (dayNumbers[0] ?? 0));
+}
+
+/** Keeps the orders with the lowest cost. `getCost` is not called once a single order is left. */
+function keepCheapest(orders: DateOrder[], getCost: (order: DateOrder) => number): DateOrder[] {
+  if (orders.length === 1) return orders;
+  const costs = orders.map(getCost);
+  return orders.filter((_, index) => costs[index] === Math.min(...costs));
+}
+
+/** `records` is not empty, and its headers have one shape. */
+export function detectDateOrder(records: readonly TranscriptRecord[], hints: DateOrderHints): DateOrderDecision {
+  const spans = listDateSpans(records);
+  let orders = records[0] ? listCandidateOrders(records[0], spans, hints.locale) : [];
+  orders = keepCheapest(orders, (order) => countInvalidRecords(spans, order));
+  orders = keepCheapest(orders, (order) => Number(hints.isWebExport && order !== 'MDY'));
+  orders = keepCheapest(orders, (order) => -countMediaNameMatches(records, order));
+  orders = keepCheapest(orders, (order) => countBackwardSteps(listDayNumbers(spans, order)));
+  const canSwap = orders.includes('DMY') && orders.includes('MDY');
+
+  orders = keepCheapest(orders, (order) => countPeriodDays(listDayNumbers(spans, order)));
+  orders = keepCheapest(orders, (order) => Number(order !== 'YMD'));
+  const [order = 'DMY'] = keepCheapest(orders, (candidate) => Number(candidate !== getLocaleOrder(hints.locale)));
+  const doesSwapMatter = spans.some(({ date }) => date.dayNumbers.DMY !== date.dayNumbers.MDY);
+  const invalidCount = countInvalidRecords(spans, order);
+  return { order, isAmbiguous: canSwap && doesSwapMatter && order !== 'YMD' && invalidCount === 0, invalidCount };
+}

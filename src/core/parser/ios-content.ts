@@ -1,0 +1,57 @@
+import type { Message } from '../chat/model';
+import { readDeleted, removeEditedMarker, type FindFile, type MessageContent } from './common-content';
+import { findLastMarkIndex, startsWithMark, stripMarks } from './direction-marks';
+import { createIosPlaceholder, readIosAttachment, readIosPlaceholder, splitBracketedSuffix } from './ios-media';
+import { isEncryptionNotice, OMITTED_WORD_PATTERN } from './marker-words';
+import { readPoll } from './polls';
+
+export interface IosContext {
+  findFile: FindFile;
+  hasDirectionMarks: boolean;
+}
+
+const LOCATION_PATTERN = /https?:\/\/(?:maps\.google\.com|maps\.apple\.com|foursquare\.com)\//;
+const MIN_ENCRYPTION_NOTICE_LENGTH = 50;
+
+/** `isMediaRecord` is true when a mark precedes the header. */
+function readMarkedContent(body: string, isMediaRecord: boolean): MessageContent | null {
+  if (!isMediaRecord && !startsWithMark(body)) return null;
+  const content = readPoll(body) ?? readDeleted(body);
+  if (content) return content;
+  if (LOCATION_PATTERN.test(body.slice(findLastMarkIndex(body) + 1))) return null;
+  const placeholder = isMediaRecord ? readIosPlaceholder(body) : null;
+  return placeholder ?? (startsWithMark(body) ? { kind: 'system' } : null);
+}
+
+/** Without marks, only the word tables can tell the messenger's text from typed text. */
+function readUnmarkedContent({ body, index }: Message): MessageContent | null {
+  const words = body.startsWith('<') && body.endsWith('>') ? body.slice(1, -1) : body;
+  if (OMITTED_WORD_PATTERN.test(words)) return createIosPlaceholder('', words);
+  if (index === 0 && body.length >= MIN_ENCRYPTION_NOTICE_LENGTH && isEncryptionNotice(body)) return { kind: 'system' };
+  return readPoll(body) ?? readDeleted(body);
+}
+
+/** Removes an edited marker from the end of `message.body`. Returns the attachment that the body then ends in. */
+function readSuffixes(message: Message, isMediaRecord: boolean, context: IosContext): MessageContent | null {
+  const suffix = splitBracketedSuffix(message.body);
+  if (!suffix) return null;
+  if (!suffix.isMarked && context.hasDirectionMarks && !isMediaRecord) return null;
+  const attachment = readIosAttachment(suffix, context.findFile);
+  if (attachment) {
+    const caption = removeEditedMarker(attachment.body ?? '');
+    return caption === null ? attachment : { ...attachment, body: caption, isEdited: true };
+  }
+  if (stripMarks(suffix.text) === '') return suffix.isMarked ? createIosPlaceholder('', suffix.words) : null;
+  if (message.isEdited || (!suffix.isMarked && removeEditedMarker(message.body) === null)) return null;
+  Object.assign(message, { body: suffix.text, isEdited: true });
+  return readSuffixes(message, isMediaRecord, context);
+}
+
+/** Sets the kind and content of `message`, whose `body` is still the record's. */
+export function classifyIosMessage(message: Message, isMediaRecord: boolean, context: IosContext): void {
+  const content =
+    readSuffixes(message, isMediaRecord, context) ??
+    (context.hasDirectionMarks ? readMarkedContent(message.body, isMediaRecord) : readUnmarkedContent(message));
+  // The messenger never edits its own lines, so an edited body was typed even when it starts with a mark.
+  if (content && !(content.kind === 'system' && message.isEdited)) Object.assign(message, content);
+}

@@ -1,0 +1,67 @@
+import { createAttachment, createOmittedMedia, type FindFile, type MessageContent } from './common-content';
+import { findLastMarkIndex, hasMarkAt, stripMarks } from './direction-marks';
+import { hasExtension, isRepeatedName } from './media-names';
+
+const MAX_MARKER_LENGTH = 320;
+const NAME_PREFIX_PATTERN = /^\d{8}-/;
+
+/** ` • 12 pages`, after a document's title. */
+const PAGE_COUNT_PATTERN = /\s•\s[\u200e\u200f]?(?:\S{1,16}\s)?\p{Nd}[^•\n]{0,24}$/u;
+
+/** A body that ends in `<words>`. */
+export interface BracketedSuffix {
+  text: string;
+  words: string;
+  isMarked: boolean;
+}
+
+export function splitBracketedSuffix(body: string): BracketedSuffix | null {
+  const index = body.endsWith('>') ? body.lastIndexOf('<') : -1;
+  if (index < 0 || body.length - index > MAX_MARKER_LENGTH) return null;
+  const isMarked = hasMarkAt(body, index - 1);
+  const text = body.slice(0, isMarked ? index - 1 : index).trimEnd();
+  return { text, words: stripMarks(body.slice(index + 1, -1)).trim(), isMarked };
+}
+
+/** Reads `attached: name`, `pièce jointe : name`, `附件：name` and `name eklendi`. */
+function extractFileName(words: string, findFile: FindFile): string | null {
+  if (NAME_PREFIX_PATTERN.test(words)) {
+    if (findFile(words)) return words;
+    return /^.*\.[a-z\d]{1,5}(?=\s|$)/i.exec(words)?.[0] ?? words.replace(/\s\S+$/, '');
+  }
+  return /^[^:：]{1,32}[:：](.+)$/.exec(words)?.[1]?.trim() ?? /\d{8}-.+/.exec(words)?.[0] ?? null;
+}
+
+/** Returns null when `suffix` names no file. Without a mark, only a name that nobody would type is accepted. */
+export function readIosAttachment(suffix: BracketedSuffix, findFile: FindFile): MessageContent | null {
+  const fileName = extractFileName(suffix.words, findFile);
+  if (!fileName) {
+    // Older exports write `name <attached>`.
+    const title = stripMarks(suffix.text);
+    return hasExtension(title) && findFile(title) ? createAttachment(title, '', findFile) : null;
+  }
+  if (!suffix.isMarked && !NAME_PREFIX_PATTERN.test(fileName) && !findFile(fileName)) return null;
+  const text = suffix.text.replace(PAGE_COUNT_PATTERN, (pageCount) =>
+    /\.pdf$/i.test(fileName) || findLastMarkIndex(pageCount) >= 0 ? '' : pageCount,
+  );
+  const isTitle = text !== '' && isRepeatedName(stripMarks(text), fileName.replace(NAME_PREFIX_PATTERN, ''));
+  return createAttachment(fileName, isTitle ? '' : text, findFile);
+}
+
+/** `text` precedes the placeholder `words`. It is a caption, or a document's title and page count. */
+export function createIosPlaceholder(text: string, words: string): MessageContent {
+  const title = stripMarks(text.replace(PAGE_COUNT_PATTERN, '')).trim();
+  const content = createOmittedMedia(words, text);
+  const isDocument = content.media?.type === 'document' || (content.media?.type === 'unknown' && text.includes('•'));
+  const isFileName = isDocument && hasExtension(title) && !title.includes('\n');
+  return isFileName ? createOmittedMedia('document', '', title) : content;
+}
+
+/** Reads a body that ends in a mark and the words of a placeholder. */
+export function readIosPlaceholder(body: string): MessageContent | null {
+  const markIndex = findLastMarkIndex(body);
+  const words = body.slice(markIndex + 1);
+  if (markIndex < 0 || words.length > MAX_MARKER_LENGTH || words.includes('\n')) return null;
+  const text = body.slice(0, markIndex);
+  return createIosPlaceholder(stripMarks(text).trim() === '' ? '' : text.trimEnd(), stripMarks(words));
+}

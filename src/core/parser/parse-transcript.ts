@@ -1,0 +1,98 @@
+import type { Chat, DateOrder, ExportPlatform } from '../chat/model';
+import { AppError } from '../errors/app-error';
+import type { Task } from '../tasks/task';
+import { forEachBatch } from './batches';
+import { identifyChat, readTemplateName } from './chat-identity';
+import type { FindFile } from './common-content';
+import { findDatedSections, type DatedSection } from './dated-sections';
+import { hasHeaderForm, type TranscriptRecord } from './header-reader';
+import { readNoticeLabel, toDisplayName } from './labels';
+import { isEncryptionNotice } from './marker-words';
+import { createMessageBuilder, createTimeFormatter } from './message-builder';
+import type { ScannedTranscript } from './record-scanner';
+import { applyMarkdown, readMarkdownChatName } from './web-markdown';
+
+export interface ParseOptions {
+  /** The transcript's name, then the names of the directories and archives around it, innermost first. */
+  fileNames: readonly string[];
+  /** The device locale. */
+  locale: string;
+  /** Replaces the detected order where that is ambiguous. */
+  dateOrder: DateOrder | null;
+  /** The text of a web export's `chat.md`. */
+  markdown: string | null;
+  findFile: FindFile;
+}
+
+const MAX_TITLE_LINE_COUNT = 5;
+
+/** A time, then a label: the start of a message whose header the parser cannot date. */
+const UNDATED_MESSAGE_PATTERN = /^[\u200e\u200f]?\[?\d[^\n]{0,24}\d[:.]\d\d[^\n]{1,80}: /;
+
+function getPlatform({ hour, minutes }: TranscriptRecord, isWebExport: boolean): ExportPlatform {
+  if (hour.family === 'dash') return 'android';
+  const isCopiedFromWeb = hour.family === 'bracket' && hour.isBeforeDate && minutes.length === 2;
+  return isWebExport || isCopiedFromWeb ? 'web' : 'ios';
+}
+
+/** A short title before the first header is no message. Anything more is kept, so that no text is lost. */
+function hasMessageText(preamble: string): boolean {
+  const lines = preamble.split('\n').filter((line) => line.trim() !== '');
+  return (
+    lines.length > MAX_TITLE_LINE_COUNT ||
+    lines.some((line) => hasHeaderForm(line) || UNDATED_MESSAGE_PATTERN.test(line))
+  );
+}
+
+function chooseLongerSection(first: DatedSection, second: DatedSection): DatedSection {
+  return second.records.length > first.records.length ? second : first;
+}
+
+function createEmptyTranscriptError(preamble: string): AppError {
+  return preamble.split('\n', MAX_TITLE_LINE_COUNT).some(hasHeaderForm)
+    ? new AppError('transcriptDatesInvalid', 'no header has a possible date and time')
+    : new AppError('transcriptWithoutMessages', 'no line starts with a header');
+}
+
+/** `task` receives the fraction of the records that have become messages. */
+export async function parseTranscript(
+  transcript: ScannedTranscript,
+  { fileNames, locale, dateOrder, markdown, findFile }: ParseOptions,
+  { signal, onProgress }: Task<number>,
+): Promise<Chat> {
+  const { preamble, records, hasDirectionMarks } = transcript;
+  const isWebExport = records[0]?.hour.family === 'bracket' && (markdown !== null || isEncryptionNotice(preamble));
+  const sections = await findDatedSections(transcript, { locale, isWebExport, dateOrder }, signal);
+  const [firstSection] = sections;
+  if (!firstSection) throw createEmptyTranscriptError(preamble);
+
+  const [firstRecord] = firstSection.records;
+  const noticeLabel = getPlatform(firstRecord, isWebExport) === 'ios' ? readNoticeLabel(firstRecord) : null;
+  const labelWithColon = [noticeLabel, readTemplateName(fileNames)].find((name) => name?.includes(': ')) ?? null;
+  const builder = createMessageBuilder({ findFile, hasDirectionMarks, labelWithColon });
+  if (hasMessageText(preamble)) builder.addNotice(preamble, createTimeFormatter(firstSection.order)(firstRecord));
+
+  let builtCount = 0;
+  for (const section of sections) {
+    await forEachBatch(section.records, signal, (batch) => {
+      builder.addRecords(batch, section.order, getPlatform(section.records[0], isWebExport));
+      onProgress((builtCount += batch.length) / records.length);
+    });
+  }
+  const { messages, participants } = builder.finish();
+  if (isWebExport && markdown !== null) await applyMarkdown(messages, markdown, findFile, signal);
+
+  // The order that the user can swap is the one that the chat reports.
+  const mainSection = sections.find(({ isAmbiguous }) => isAmbiguous) ?? sections.reduce(chooseLongerSection);
+  const platform = getPlatform(mainSection.records[0], isWebExport);
+  const declaredName = isWebExport ? readMarkdownChatName(markdown ?? '') : noticeLabel && toDisplayName(noticeLabel);
+  return {
+    ...identifyChat({ fileNames, declaredName }, participants, platform),
+    platform,
+    dateOrder: mainSection.order,
+    isDateOrderAmbiguous: mainSection.isAmbiguous,
+    hasSeconds: sections.every((section) => section.records[0].minutes.length > 2),
+    participants,
+    messages,
+  };
+}

@@ -1,0 +1,128 @@
+import type { DateOrder } from '../chat/model';
+import { forEachBatch } from './batches';
+import { detectDateOrder, type DateOrderHints } from './date-order';
+import type { TranscriptRecord } from './header-reader';
+import { findLabelEnd } from './labels';
+import { memoize } from './memoize';
+import { isEncryptionNotice } from './marker-words';
+import { appendAll, appendAsContinuation, groupIntoRuns, type RecordRun } from './record-runs';
+
+/** Consecutive real records whose headers have one shape. An unedited export is one section. */
+export interface Section {
+  shape: string;
+  records: RecordRun;
+}
+
+/** The messenger's limit. More text than this cannot have been pasted into one message. */
+const MAX_MESSAGE_LENGTH = 65_536;
+
+/** This many headers in a row are taken as real on weaker evidence than a few. */
+const LONG_RUN_RECORD_COUNT = 20;
+
+/** How many earlier records are searched for a sender. */
+const SENDER_WINDOW_RECORD_COUNT = 200;
+
+type GetTime = (record: TranscriptRecord) => number;
+
+function hasSameShape(first: TranscriptRecord, second: TranscriptRecord): boolean {
+  return (
+    first.date.shape === second.date.shape &&
+    first.minutes.length === second.minutes.length &&
+    (first.hour === second.hour || (first.hour.shape === second.hour.shape && first.hour.clock === second.hour.clock))
+  );
+}
+
+function getShape({ date, hour, minutes }: TranscriptRecord): string {
+  return [date.shape, hour.shape, hour.clock, minutes.length].join('|');
+}
+
+function getLabel({ text, headerLength }: TranscriptRecord): string {
+  return text.slice(headerLength, Math.max(findLabelEnd(text, headerLength), 0));
+}
+
+/** Returns NaN for a date that is impossible in `order`, so that every comparison fails. */
+function getMinuteNumber({ date, hour, minutes }: TranscriptRecord, order: DateOrder): number {
+  return ((date.dayNumbers[order] ?? NaN) * 24 + hour.value) * 60 + parseInt(minutes, 10);
+}
+
+function exceedsMessageLength(run: RecordRun): boolean {
+  return run.reduce((length, { text }) => length + text.length, 0) > MAX_MESSAGE_LENGTH;
+}
+
+function sharesSender(run: RecordRun, earlierRecords: RecordRun): boolean {
+  const labels = new Set(earlierRecords.slice(-SENDER_WINDOW_RECORD_COUNT).map(getLabel));
+  return run.some((record) => getLabel(record) !== '' && labels.has(getLabel(record)));
+}
+
+/** Pasted lines are older than the message that holds them. Real ones lie between their neighbours. */
+function fitsTimeline(run: RecordRun, earlierRecords: RecordRun, next: RecordRun | undefined, getTime: GetTime) {
+  const [start, end] = [getTime(run[0]), getTime(run.at(-1) ?? run[0])];
+  const previousTime = getTime(earlierRecords.at(-1) ?? earlierRecords[0]);
+  return previousTime <= start && start <= end && (!next || end <= getTime(next[0]));
+}
+
+function createTimeReader(runs: RecordRun[], hints: DateOrderHints): GetTime {
+  const getOrder = memoize(
+    (shape) => detectDateOrder(runs.filter(([record]) => getShape(record) === shape).flat(), hints).order,
+  );
+  return (record) => getMinuteNumber(record, getOrder(getShape(record)));
+}
+
+/**
+ * Splits `records` where the header shape changes for good, as in concatenated exports. Any other header of a foreign
+ * shape becomes a continuation line.
+ */
+export async function splitIntoSections(records: TranscriptRecord[], hints: DateOrderHints, signal: AbortSignal) {
+  const runs = await groupIntoRuns(records, hasSameShape, signal);
+  const getTime = createTimeReader(runs, hints);
+  const lastRunsByShape = new Map(runs.map((run, index) => [getShape(run[0]), index]));
+  const sections: Section[] = [];
+
+  function startsSection(run: RecordRun, runIndex: number, section: Section): boolean {
+    const isHostWithoutSender = getLabel(section.records.at(-1) ?? section.records[0]) === '';
+    if (exceedsMessageLength(run) || (isHostWithoutSender && run.length > 1)) return true;
+    const doesShapeReturn = (lastRunsByShape.get(section.shape) ?? 0) > runIndex;
+    if (!doesShapeReturn && (run.length >= LONG_RUN_RECORD_COUNT || isEncryptionNotice(run[0].text))) return true;
+    const nextRun = doesShapeReturn ? runs[runIndex + 1] : undefined;
+    return run.length > 1 && fitsTimeline(run, section.records, nextRun, getTime) && sharesSender(run, section.records);
+  }
+
+  let runIndex = 0;
+  await forEachBatch(runs, signal, (batch) => {
+    for (const run of batch) {
+      const section = sections.at(-1);
+      const shape = getShape(run[0]);
+      if (section?.shape === shape) appendAll(section.records, run);
+      else if (!section || startsSection(run, runIndex, section)) sections.push({ shape, records: [...run] });
+      else appendAsContinuation(section.records, run);
+      runIndex++;
+    }
+  });
+  return sections;
+}
+
+/**
+ * An iPhone ends each record with CRLF and breaks lines inside a message with LF, so a header after a bare LF is a
+ * continuation line. The exception is a file whose line endings an editor has mixed.
+ */
+export async function mergeUnterminatedRecords(records: RecordRun, hints: DateOrderHints, signal: AbortSignal) {
+  const bareCount = records.filter((record) => record.followsBareLineFeed).length;
+  if (bareCount === 0) return records;
+  const hasMixedEndings = bareCount >= Math.max(3, records.length / 4);
+  const hasSameEnding = (first: TranscriptRecord, second: TranscriptRecord) =>
+    first.followsBareLineFeed === second.followsBareLineFeed;
+  const runs = await groupIntoRuns(records.slice(1), hasSameEnding, signal);
+  const getTime = createTimeReader([records], hints);
+  const realRecords: RecordRun = [records[0]];
+
+  runs.forEach((run, index) => {
+    const isReal =
+      !run[0].followsBareLineFeed ||
+      exceedsMessageLength(run) ||
+      ((hasMixedEndings || run.length >= LONG_RUN_RECORD_COUNT) &&
+        fitsTimeline(run, realRecords, runs[index + 1], getTime));
+    if (isReal) appendAll(realRecords, run);
+    else appendAsContinuation(realRecords, run);
+  });
+  return realRecords;
+}

@@ -1,0 +1,72 @@
+import { resolveEmptyDayPeriods } from './header-hour';
+import { createHeaderReader, type TranscriptRecord } from './header-reader';
+
+export interface ScannedTranscript {
+  /** The text before the first header. */
+  preamble: string;
+  /** Includes the headers that users pasted into their messages. */
+  records: TranscriptRecord[];
+  hasCarriageReturns: boolean;
+  /** False for an iPhone export whose marks an editor removed. */
+  hasDirectionMarks: boolean;
+}
+
+export interface RecordScanner {
+  /** `text` is the next slice of the transcript. It can end inside a line. */
+  append(text: string): void;
+  getLineCount(): number;
+  finish(): ScannedTranscript;
+}
+
+/** Splits a transcript into records, slice by slice, so that its whole text is never one string. */
+export function createRecordScanner(): RecordScanner {
+  const { readHeader, hours } = createHeaderReader();
+  const records: TranscriptRecord[] = [];
+  const preamble = { text: '' };
+  let currentRecord = preamble;
+  let partialLine = '';
+  let lineCount = 0;
+  let followsBareLineFeed = false;
+  let hasCarriageReturns = false;
+  let hasDirectionMarks = false;
+
+  function addLine(line: string, endsInCarriageReturn: boolean): void {
+    const record = readHeader(line);
+    if (record) {
+      record.followsBareLineFeed = followsBareLineFeed;
+      records.push(record);
+      currentRecord = record;
+    } else {
+      currentRecord.text += `\n${line}`;
+    }
+    // A blank line that an editor inserted after a CRLF does not undo that terminator.
+    if (line !== '' || endsInCarriageReturn) followsBareLineFeed = !endsInCarriageReturn;
+  }
+
+  function addRawLine(line: string): void {
+    const returnIndex = line.indexOf('\r');
+    if (returnIndex < 0) return addLine(line, false);
+    hasCarriageReturns = true;
+    if (returnIndex === line.length - 1) return addLine(line.slice(0, -1), true);
+    const parts = line.split('\r');
+    while (parts.at(-1) === '') parts.pop();
+    for (const part of parts) addLine(part, true);
+  }
+
+  return {
+    append(text) {
+      hasDirectionMarks ||= text.includes('\u200e') || text.includes('\u200f');
+      const lines = text.split(text.includes('\n') ? '\n' : /(?<=\r)(?!$)/);
+      lines[0] = partialLine + lines[0];
+      partialLine = lines.pop() ?? '';
+      lineCount += lines.length;
+      lines.forEach(addRawLine);
+    },
+    getLineCount: () => lineCount,
+    finish() {
+      addRawLine(partialLine);
+      resolveEmptyDayPeriods(hours);
+      return { preamble: preamble.text.trim(), records, hasCarriageReturns, hasDirectionMarks };
+    },
+  };
+}
