@@ -2,6 +2,7 @@ import { imageDimensionsFromData } from 'image-dimensions';
 
 import type { FileSystem } from '../../services/file-system';
 import { isJpegTransposed } from './jpeg-orientation';
+import { openMediaInput } from './media-input';
 import type { MediaFile, MediaType } from './model';
 
 export interface MediaMetadata {
@@ -33,16 +34,7 @@ async function readImageMetadata(files: RangeReader, file: MediaFile): Promise<M
 }
 
 async function readPlaybackMetadata(files: RangeReader, file: MediaFile): Promise<MediaMetadata> {
-  // mediabunny is large, and many chats have no audio or video.
-  const { ADTS, CustomSource, Input, MP3, MP4, OGG, QTFF, WAVE } = await import('mediabunny');
-  const source = new CustomSource({
-    getSize: () => file.bytes,
-    read: (start, end) => files.readRange(file.path, start, end - start),
-    prefetchProfile: 'fileSystem',
-    // A failed prefetch does not affect the result.
-    handleUnhandledError: () => undefined,
-  });
-  const input = new Input({ source, formats: [OGG, MP4, QTFF, WAVE, MP3, ADTS] });
+  const input = await openMediaInput(files, file);
   try {
     const durationSec = (await input.getDurationFromMetadata()) ?? (await input.computeDuration());
     return durationSec > 0 && Number.isFinite(durationSec) ? { ...NO_METADATA, durationSec } : NO_METADATA;
