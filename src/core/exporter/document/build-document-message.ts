@@ -1,0 +1,60 @@
+import { getFormattedText, parseFormattedText } from '../../chat/formatted-text';
+import type { Media, Message, Quote } from '../../chat/model';
+import { getTextDirection } from '../../chat/text-direction';
+import { isMediaTypeIncluded } from '../export-options';
+import type { DocumentContext } from './document-context';
+import type { DocumentAttachment, DocumentMessage, DocumentQuote } from './model';
+
+/** A quoted message that is not in the export has no known date, and only a name for its sender. */
+function isQuoteIncluded(target: Message | undefined, { options, excludedIds, isSelected }: DocumentContext): boolean {
+  if (target) return isSelected(target);
+  return options.from === null && options.to === null && excludedIds.size === 0;
+}
+
+function buildQuote(quote: Quote, replyToIndex: number | null, context: DocumentContext): DocumentQuote {
+  const { chat, participantIndex, rewriter, getLabel } = context;
+  const target = replyToIndex === null ? undefined : chat.messages[replyToIndex];
+  if (!isQuoteIncluded(target, context)) return { status: 'excluded' };
+
+  const participant = participantIndex.findByLabel(quote.senderName);
+  return {
+    status: 'included',
+    senderName: participant ? getLabel(participant) : rewriter.rewriteName(quote.senderName),
+    text: rewriter.rewriteMessageText(parseFormattedText(quote.text)).text,
+    colorIndex: participant?.colorIndex ?? null,
+    targetNumber: target ? target.index + 1 : null,
+  };
+}
+
+function buildAttachment(media: Media, { options, rewriter }: DocumentContext): DocumentAttachment {
+  const { type, file } = media;
+  const fileName = media.fileName === null ? null : rewriter.rewriteFileName(media.fileName);
+  if (!file) return { type, fileName, status: 'missing', file: null };
+  if (!isMediaTypeIncluded(type, options)) return { type, fileName, status: 'excluded', file: null };
+  return { type, fileName, status: 'included', file };
+}
+
+export function buildDocumentMessage(message: Message, context: DocumentContext): DocumentMessage {
+  const { rewriter, sendersById } = context;
+  const { senderId, kind, quote, media, pollOptions } = message;
+  const sender = senderId === null ? null : (sendersById.get(senderId) ?? null);
+  if (sender) sender.messageCount += 1;
+  const content = getFormattedText(message);
+
+  return {
+    type: 'message',
+    number: message.index + 1,
+    sentAt: message.sentAt,
+    sender,
+    kind,
+    content: kind === 'system' ? rewriter.rewriteSystemText(content) : rewriter.rewriteMessageText(content),
+    // Taken before rewriting, so that a leading "Participant 1" does not reverse an Arabic message.
+    direction: getTextDirection(content.text),
+    isForwarded: message.isForwarded,
+    isEdited: message.isEdited,
+    quote: quote && buildQuote(quote, message.replyToIndex, context),
+    attachment: media && buildAttachment(media, context),
+    pollOptions:
+      pollOptions && pollOptions.map(({ label, votes }) => ({ label: rewriter.rewritePlainText(label), votes })),
+  };
+}

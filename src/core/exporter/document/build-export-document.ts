@@ -1,0 +1,80 @@
+import type { CalendarDate, TextDirection } from '../../chat/model';
+import { AppError } from '../../errors/app-error';
+import type { Task } from '../../tasks/task';
+import type { ExportProgress } from '../export-progress';
+import { buildEntries } from './build-entries';
+import { buildRecordDetails } from './build-record-details';
+import { buildTitle } from './build-title';
+import { listNotes } from './describe-options';
+import { createDocumentContext, type DocumentContext, type DocumentSource } from './document-context';
+import type { DocumentMessage, DocumentSummary, ExportDocument } from './model';
+import { containsLetter } from './participant-index';
+import { getSelectionError } from './select-messages';
+
+export interface DocumentRequest extends DocumentSource {
+  createdOn: CalendarDate;
+}
+
+const MAX_DIRECTION_SAMPLE_COUNT = 2000;
+
+/** Counts a regular sample of the messages. A photo or an emoji has no direction and does not count. */
+function getMajorityDirection(messages: readonly DocumentMessage[]): TextDirection {
+  const step = Math.ceil(messages.length / MAX_DIRECTION_SAMPLE_COUNT);
+  const samples = messages.filter(
+    ({ sender, content }, index) => index % step === 0 && sender !== null && containsLetter(content.text),
+  );
+  return samples.filter(({ direction }) => direction === 'rtl').length > samples.length / 2 ? 'rtl' : 'ltr';
+}
+
+/** `messages` is not empty. Times can step backwards, so the period is their minimum and maximum. */
+function buildSummary(
+  context: DocumentContext,
+  messages: readonly DocumentMessage[],
+  notes: string[],
+): DocumentSummary {
+  let firstAt = messages[0]?.sentAt ?? '';
+  let lastAt = firstAt;
+  let mediaCount = 0;
+  for (const { sentAt, attachment } of messages) {
+    if (sentAt < firstAt) firstAt = sentAt;
+    if (sentAt > lastAt) lastAt = sentAt;
+    if (attachment?.status === 'included') mediaCount += 1;
+  }
+  const senders = [...context.sendersById.values()]
+    .filter(({ messageCount }) => messageCount > 0)
+    .sort((first, second) => second.messageCount - first.messageCount);
+  return { messageCount: messages.length, mediaCount, firstAt, lastAt, senders, notes };
+}
+
+/** Reports the stage `filtering` from 0 to 1. Rejects with the code of `getSelectionError`, or with `cancelled`. */
+export async function buildExportDocument(
+  request: DocumentRequest,
+  task: Task<ExportProgress>,
+): Promise<ExportDocument> {
+  const { chat, options, createdOn } = request;
+  const visibleNumbers = new Set<string>();
+  const context = createDocumentContext(request, ({ digits }) => {
+    if (options.redactionExemptions.includes(digits)) visibleNumbers.add(digits);
+  });
+  const entries = await buildEntries(context, task);
+  const messages = entries.filter((entry) => entry.type === 'message');
+  const errorCode = getSelectionError(options, messages.length);
+  if (errorCode) throw new AppError(errorCode, `options select ${messages.length} of ${chat.messages.length} messages`);
+
+  const title = buildTitle(context);
+  const visibleNumberCount = visibleNumbers.size;
+  const { pdfLayout, paper, textSizePt, mono, cover, webLook, clock } = options;
+  return {
+    title,
+    createdOn,
+    direction: getMajorityDirection(messages),
+    isGroup: chat.isGroup,
+    hasSeconds: chat.hasSeconds,
+    options: { pdfLayout, paper, textSizePt, mono, cover, webLook, clock },
+    summary: buildSummary(context, messages, listNotes(context, visibleNumberCount)),
+    entries: options.order === 'desc' ? entries.reverse() : entries,
+    recordDetails: options.includeProvenance
+      ? await buildRecordDetails(context, { title, messages, visibleNumberCount }, task.signal)
+      : null,
+  };
+}
