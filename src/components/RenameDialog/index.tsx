@@ -1,9 +1,7 @@
 import { useState } from 'react';
-import { TextInput } from 'react-native';
 
-import { useTheme } from '../../contexts/theme-context';
 import { AppDialog } from '../AppDialog';
-import { AppText, MAX_FONT_SCALE } from '../AppText';
+import { TextField } from '../TextField';
 
 interface RenameDialogProps {
   title: string;
@@ -17,7 +15,6 @@ interface RenameDialogProps {
 const MAX_NAME_LENGTH = 100;
 
 export function RenameDialog({ title, currentName, originalName, onSave, onCancel }: RenameDialogProps) {
-  const { colors } = useTheme();
   const [text, setText] = useState(currentName);
   const name = text.trim() || originalName;
   const saveName = () => name !== undefined && onSave(name);
@@ -31,29 +28,15 @@ export function RenameDialog({ title, currentName, originalName, onSave, onCance
       onConfirm={saveName}
       onCancel={onCancel}
     >
-      <AppText variant="captionStrong" tone="textMuted">
-        Name
-      </AppText>
-      <TextInput
-        aria-label="Name"
-        autoFocus
-        selectTextOnFocus
-        value={text}
+      <TextField
+        label="Name"
+        defaultValue={currentName}
+        placeholder={originalName}
+        maxLength={MAX_NAME_LENGTH}
+        error={name === undefined ? 'Enter a name.' : null}
         onChangeText={setText}
         onSubmitEditing={saveName}
-        placeholder={originalName}
-        placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
-        maxLength={MAX_NAME_LENGTH}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        enterKeyHint="done"
-        className="-mt-1 min-h-[48px] rounded-xl border border-accent bg-background px-3.5 font-inter text-[15px] text-text"
       />
-      {name === undefined && (
-        <AppText variant="caption" tone="danger">
-          Enter a name.
-        </AppText>
-      )}
     </AppDialog>
   );
 }

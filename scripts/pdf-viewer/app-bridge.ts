@@ -1,0 +1,10 @@
+import type { PageMessage, ViewerCommand } from '../../src/screens/Viewer/page-messages';
+import { getAppBridge } from '../page-script/links';
+
+export function postToApp(message: PageMessage): void {
+  getAppBridge()?.postMessage(JSON.stringify(message));
+}
+
+export function subscribeToCommands(listener: (command: ViewerCommand) => void): void {
+  window.addEventListener('message', ({ data }) => listener(JSON.parse(data)));
+}
