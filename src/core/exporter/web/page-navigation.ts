@@ -39,7 +39,7 @@ export function renderMonthIndex(months: readonly PageMonth[], hasRecordDetails:
 <a class="months-backdrop" href="#close" tabindex="-1" aria-hidden="true"></a>
 <div class="months-panel">
 <h2>Months<a class="icon-button" href="#close" aria-label="Close">${renderIcon('close')}</a></h2>
-<ul>${recordLink}${months.map(renderMonthLink)}</ul>
+<ul>${months.map(renderMonthLink)}${recordLink}</ul>
 </div>
 </nav>
 `;

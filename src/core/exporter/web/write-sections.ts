@@ -14,7 +14,7 @@ import { RECORD_DETAILS_ID } from './page-navigation';
 import type { ProgressReporter } from './page-progress';
 import type { PageSection } from './page-sections';
 import type { PageWriter } from './page-writer';
-import { renderVoicePlayer, writeVoiceMessage } from './voice-note';
+import { openAudioData, renderVoicePlayer, writeVoiceMessage } from './voice-note';
 
 const IMAGE_LIMITS: ImageLimits = { photoEdgePx: 1600, stickerEdgePx: 320, jpegQuality: 0.75 };
 const ATTACHMENTS_PER_SECTION = 200;
@@ -49,9 +49,11 @@ async function writeMediaMessage(
   const media = await embedMedia(services, attachment, IMAGE_LIMITS);
   const { type, file, fileName } = attachment;
   if (type !== 'voice' || !file || media?.kind !== 'tile') return writer.append(renderMessage(media));
-  const player = renderVoicePlayer(file.path, fileName);
+  const audio = await openAudioData(services.files, file, signal);
+  if (!audio) return writer.append(renderMessage({ kind: 'unreadable' }));
+  const player = renderVoicePlayer(file, fileName);
   const message = renderMessage({ kind: 'audio', durationSec: media.durationSec, player });
-  await writeVoiceMessage(services.files, writer, message, file, signal);
+  await writeVoiceMessage(writer, message, audio, signal);
 }
 
 export async function writeMessageSections(output: PageOutput, sections: readonly PageSection[]): Promise<void> {

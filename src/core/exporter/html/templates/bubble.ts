@@ -8,7 +8,7 @@ import { formatMessageDate, formatMessageTime, renderIdAttribute } from './messa
 function renderMeta(context: TemplateContext, message: DocumentMessage): SafeHtml {
   let label = formatMessageTime(context, message);
   if (context.hasRecordDetails) label = `No. ${message.number} · ${formatMessageDate(context, message)}, ${label}`;
-  return html` <small class="meta">${message.isEdited ? `Edited · ${label}` : label}</small>`;
+  return html`<small class="meta"> ${message.isEdited ? `Edited · ${label}` : label}</small>`;
 }
 
 function getClassName(sender: DocumentSender, isContinuation: boolean): string {

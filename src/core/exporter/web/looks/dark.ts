@@ -1,6 +1,6 @@
 import tokens from '../../../../styles/tokens.json';
 import { LIGHT_PALETTE, renderPaletteCss, type Palette } from '../../html/styles/palette';
-import type { Look } from './look';
+import { CHAT_BUBBLE_CSS, type Look } from './look';
 
 const { colors, senders } = tokens.dark;
 
@@ -22,12 +22,12 @@ export const DARK_LOOK: Look = {
   typeface: 'sans',
   palette: LIGHT_PALETTE,
   css: `
-.continued > .sender { display: none; }
+${CHAT_BUBBLE_CSS}
 @media screen {
   ${renderPaletteCss(DARK_PALETTE)}
   :root {
     color-scheme: dark; --background: ${colors.background}; --surface: ${colors.surface}; --field: ${colors.card};
-    --bubble-gap: 3px; --bubble-padding: .55em .85em;
+    --bubble-gap: 4px; --photo-radius: .35em; --bubble-padding: .55em .85em;
   }
   body { background: radial-gradient(60rem 24rem at 60% 0, ${colors.accentSubtle}, transparent) no-repeat, var(--background); }
   .totals { gap: .5rem; }
@@ -36,6 +36,7 @@ export const DARK_LOOK: Look = {
   .day::after { content: ''; flex: 1; height: 1px; background: linear-gradient(90deg, ${colors.accent}, transparent); }
   .bubble { border: 1px solid var(--border); border-radius: .6em; }
   .bubble:not(.continued) { margin-top: .65em; }
+  .bubble:has(.photo) > .sender { padding-block: .2em .3em; }
   .notice { margin-block: .6em; }
   .record { border: 1px solid var(--border); border-radius: .6rem; }
   @supports (color: color-mix(in srgb, red, blue)) {

@@ -20,9 +20,9 @@ export const ELEGANT_LOOK: Look = {
     ],
   },
   css: `
-:root { --background: #fbf7ee; --surface: #fbf7ee; --field: #f2ebdd; --field-radius: 2rem; --gutter: 1.375rem; --page-width: 50rem; }
+:root { --background: #fbf7ee; --surface: #fbf7ee; --field: #f2ebdd; --field-radius: 2rem; --gutter: 1.375rem; --page-width: 52rem; }
 body { font-size: 1.0625rem; line-height: 1.5; }
-.summary { padding: clamp(3rem, 9vw, 5.5rem) var(--gutter) 0; text-align: center; }
+.summary { padding: clamp(3rem, 9vw, 5.5rem) var(--gutter) 1rem; text-align: center; }
 h1 { font-size: clamp(2.25rem, 1.5rem + 3.5vw, 3.75rem); font-weight: 400; text-align: center; }
 h1::after { content: ''; display: block; width: 4rem; margin: 1.5rem auto; border-top: 3px double var(--accent); }
 .totals, .people { justify-content: center; font-size: .9375rem; }
@@ -32,7 +32,7 @@ h1::after { content: ''; display: block; width: 4rem; margin: 1.5rem auto; borde
 .notes { font-size: .875rem; }
 .months li a { font-size: 1rem; }
 
-.month { display: block; padding-top: 3.5rem; font-size: 1.75em; font-weight: 400; text-align: center; break-after: avoid; }
+.month { display: block; padding-top: 3rem; font-size: 1.75em; font-weight: 400; text-align: center; break-after: avoid; }
 .day {
   display: flex; align-items: center; gap: 1.2em; padding: 2.2em 0 .6em; color: var(--accent);
   font-size: .75em; letter-spacing: .12em; text-transform: uppercase;
@@ -48,6 +48,7 @@ h1::after { content: ''; display: block; width: 4rem; margin: 1.5rem auto; borde
 .photo img, .tile { border-radius: .15em; }
 .tile { width: fit-content; }
 .quote { padding: 0 .9em; border-left-width: 1px; border-radius: 0; background: none; }
+audio::-webkit-media-controls-enclosure { background: var(--panel); }
 .bar { height: .2em; }
 .record { padding: 2.5rem 0 0; border-top: 3px double var(--border); border-radius: 0; background: none; font-size: .92em; }
 .record-title { font-weight: 400; text-align: center; }
@@ -55,5 +56,7 @@ h1::after { content: ''; display: block; width: 4rem; margin: 1.5rem auto; borde
 @media (min-width: 40rem) {
   .bubble { padding-left: 9em; }
   .bubble > .sender { float: left; width: 9.2em; margin: .18em 0 0 -10.6em; text-align: right; }
+  body:not(.has-record-details) .bubble { padding-right: 6em; }
+  body:not(.has-record-details) .bubble .meta { position: absolute; top: .7em; right: 0; margin: 0; white-space: nowrap; }
 }`,
 };

@@ -1,5 +1,5 @@
 import { LIGHT_PALETTE } from '../../html/styles/palette';
-import { renderFilledOwnBubbleCss, type Look } from './look';
+import { CHAT_BUBBLE_CSS, renderFilledOwnBubbleCss, type Look } from './look';
 
 /** Grey and blue bubbles with tails on white, and names above them. */
 export const IOS_LOOK: Look = {
@@ -23,6 +23,7 @@ export const IOS_LOOK: Look = {
 body { font-size: 1rem; line-height: 1.32; letter-spacing: -.011em; }
 .toolbar { background: rgb(247 247 249 / .9); -webkit-backdrop-filter: blur(20px); backdrop-filter: blur(20px); }
 .summary, h1 { text-align: center; }
+.people [class]::before { content: none; }
 .totals, .people { justify-content: center; }
 .totals { max-width: 24rem; margin-inline: auto; gap: 0; padding: .8rem 0; border-radius: 1rem; background: #f2f2f7; }
 .totals li { flex: 1; font-size: .8125rem; }
@@ -41,9 +42,15 @@ ${renderFilledOwnBubbleCss('#0853B3')}
   color: #616166; font-size: .75em; font-weight: 400; text-overflow: ellipsis; white-space: nowrap;
 }
 .own > .sender { left: auto; right: 1.1em; }
-.continued > .sender { display: none; }
+${CHAT_BUBBLE_CSS}
 .meta { font-size: .68em; }
-.photo img, .tile, .quote { border-radius: .7em; }
+.bubble:has(.photo) { padding: 0 0 .4em; --photo-radius: 1.15em 1.15em 0 0; }
+.bubble:has(.photo) > .sender { padding: 0; }
+.bubble:has(.photo) > .text { padding-inline: .85em; }
+.bubble:has(.photo) > .forwarded { padding: .5em 1em; }
+.bubble:has(.photo) > .quote { margin: .5em; }
+.bubble > :is(.forwarded, .quote) + .photo { --photo-radius: 0; }
+.tile, .quote { border-radius: .7em; }
 .bubble::after {
   content: ''; position: absolute; bottom: 0; left: -6px; width: 18px; height: 18px; background: var(--fill);
   clip-path: path('M6 0C6 9 5 14 0 18C7 18 12 16 15 13L12 8Z');

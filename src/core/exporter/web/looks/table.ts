@@ -13,10 +13,10 @@ export const TABLE_LOOK: Look = {
 :root {
   --background: ${colors.surface}; --surface: ${colors.surface}; --field: ${colors.background}; --field-radius: .375rem;
   --page-width: 76rem; --row-padding: .55em 1rem; --photo-width: 14em; --photo-height: 11em; --sticker-size: 5em;
-  --date-width: 11.2em; --sender-width: 9em;
+  --date-width: 11.5em; --sender-width: 9em;
 }
 body { font-size: .875rem; }
-.has-record-details { --date-width: 16em; }
+.has-record-details { --date-width: 16.5em; }
 .summary { padding-inline: 1rem; }
 h1 { font-size: clamp(1.5rem, 1.2rem + 1.2vw, 2rem); }
 .totals { gap: .25rem 1.25rem; margin-top: .75rem; }
@@ -43,7 +43,6 @@ main section { padding: 0; }
   .row > .sender { order: -1; flex: 1 1 4em; }
   .row > :is(.number, .date) { width: auto; font-size: .85em; }
   .row > .number::before { content: 'No. '; }
-  .row > .number::after { content: ' ·'; }
   .row > .body { flex-basis: 100%; }
 }`,
 };

@@ -23,7 +23,7 @@ export const MEDIA_CSS = `
 }
 @media screen {
   section:has(input:checked) { content-visibility: visible; }
-  .photo :checked + img {
+  .page .photo :checked + img {
     position: fixed; inset: 0; z-index: 4; height: 100%; max-height: none; border-radius: 0;
     background: ${scrim}; cursor: zoom-out;
   }

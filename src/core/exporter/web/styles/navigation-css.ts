@@ -45,6 +45,7 @@ export const NAVIGATION_CSS = `
   display: flex; align-items: center; justify-content: space-between; min-height: 2.75rem; padding: 0 .75rem;
   border-radius: .6rem; color: inherit; text-decoration: none; outline-offset: -2px;
 }
+.record-link { margin-top: .5rem; padding-top: .5rem; border-top: 1px solid var(--border); }
 .months .record-link a { color: var(--accent); font-weight: 600; }
 
 @media (hover: hover) {
