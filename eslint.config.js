@@ -82,8 +82,7 @@ module.exports = defineConfig([
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   { files: ['test/**/*.js'], languageOptions: { globals: globals.jest } },
-  // src/pdf-viewer runs in the web view.
-  { files: ['src/**', 'index.ts'], ignores: ['src/pdf-viewer/**'], rules: hermesRules },
+  { files: ['src/**', 'index.ts'], rules: hermesRules },
   {
     files: ['src/core/**'],
     rules: {

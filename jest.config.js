@@ -19,7 +19,7 @@ const nodeProject = {
 const createPhoneProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
-  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}', `!<rootDir>/test/${NODE_TEST_DIRECTORIES}/**`],
+  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}', `!**/test/${NODE_TEST_DIRECTORIES}/**`],
   resolver: 'react-native-worklets/jest/resolver.js',
   globalSetup: '<rootDir>/test/support/compile-styles.js',
   setupFilesAfterEnv: ['<rootDir>/test/support/setup-native.js'],
