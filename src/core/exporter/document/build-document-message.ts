@@ -1,5 +1,5 @@
 import { getFormattedText, parseFormattedText } from '../../chat/formatted-text';
-import type { Media, Message, Quote } from '../../chat/model';
+import type { FormattedText, Media, Message, MessageKind, Quote } from '../../chat/model';
 import { getTextDirection } from '../../chat/text-direction';
 import { isMediaTypeIncluded } from '../export-options';
 import type { DocumentContext } from './document-context';
@@ -34,6 +34,13 @@ function buildAttachment(media: Media, { options, rewriter }: DocumentContext): 
   return { type, fileName, status: 'included', file };
 }
 
+function rewriteContent(content: FormattedText, kind: MessageKind, context: DocumentContext): FormattedText {
+  const { rewriter, hideExcludedNames } = context;
+  // The messenger writes the text of a deleted message, which can name the admin who deleted it.
+  if (kind === 'deleted') return rewriter.rewriteSystemText({ text: hideExcludedNames(content.text), spans: [] });
+  return kind === 'system' ? rewriter.rewriteSystemText(content) : rewriter.rewriteMessageText(content);
+}
+
 export function buildDocumentMessage(message: Message, context: DocumentContext): DocumentMessage {
   const { rewriter, sendersById } = context;
   const { senderId, kind, quote, media, pollOptions } = message;
@@ -47,7 +54,7 @@ export function buildDocumentMessage(message: Message, context: DocumentContext)
     sentAt: message.sentAt,
     sender,
     kind,
-    content: kind === 'system' ? rewriter.rewriteSystemText(content) : rewriter.rewriteMessageText(content),
+    content: rewriteContent(content, kind, context),
     // Taken before rewriting, so that a leading "Participant 1" does not reverse an Arabic message.
     direction: getTextDirection(content.text),
     isForwarded: message.isForwarded,

@@ -5,7 +5,6 @@ import { formatCount, formatNumber } from '../../format/quantities';
 import { yieldToUi } from '../../tasks/task';
 import { describeDates, describeExcludedMedia, describePeople } from './describe-options';
 import type { DocumentContext } from './document-context';
-import { createExcludedNameMask } from './excluded-names';
 import type { DocumentMessage, RecordAttachment, RecordDetails, RecordFact } from './model';
 import { HIDDEN_TEXT } from './participant-labels';
 
@@ -32,11 +31,13 @@ export interface RecordContent {
   visibleNumberCount: number;
 }
 
-/** Hides numbers and excluded people's names in a name that the export gave. */
-type NameMask = (name: string) => string;
-
 const createFact = (label: string, value: string): RecordFact => ({ label, value, isCode: false });
 const createCodeFact = (label: string, value: string): RecordFact => ({ label, value, isCode: true });
+
+/** Hides numbers and excluded people's names in a name as the export gave it. */
+function redactOriginalName(name: string, { rewriter, hideExcludedNames }: DocumentContext): string {
+  return hideExcludedNames(rewriter.rewriteName(name));
+}
 
 function describeDateOrder({ chat, chatImport }: DocumentContext): string {
   const label = DATE_ORDER_LABELS[chat.dateOrder];
@@ -44,10 +45,10 @@ function describeDateOrder({ chat, chatImport }: DocumentContext): string {
   return chat.isDateOrderAmbiguous ? `${label}. The dates would also be valid with day and month swapped` : label;
 }
 
-function listSourceFacts(context: DocumentContext, maskName: NameMask): RecordFact[] {
+function listSourceFacts(context: DocumentContext): RecordFact[] {
   const { chat, chatImport } = context;
   return [
-    createFact('Chat file', maskName(chatImport.transcriptFileName)),
+    createFact('Chat file', redactOriginalName(chatImport.transcriptFileName, context)),
     createFact('Size', formatCount(chatImport.transcriptBytes, 'byte')),
     createCodeFact('SHA-256', chatImport.transcriptSha256),
     createFact('Exported from', PLATFORM_LABELS[chat.platform]),
@@ -96,9 +97,10 @@ function describeHiddenNumbers({ options }: DocumentContext, { visibleNumberCoun
     : `${rule}. ${formatCount(visibleNumberCount, 'number')} left visible by choice`;
 }
 
-function listRenameFacts(context: DocumentContext, title: string, maskName: NameMask): RecordFact[] {
+function listRenameFacts(context: DocumentContext, title: string): RecordFact[] {
   const { chat, chatImport, excludedIds, getLabel } = context;
-  const describeRename = (name: string, label: string) => `“${maskName(name)}” is shown as “${label}”`;
+  const describeRename = (name: string, label: string) =>
+    `“${redactOriginalName(name, context)}” is shown as “${label}”`;
   const renamedParticipants = chat.participants.filter(
     (participant) => getParticipantName(chatImport, participant) !== participant.displayName,
   );
@@ -113,9 +115,8 @@ function listRenameFacts(context: DocumentContext, title: string, maskName: Name
 }
 
 async function listAttachments(
-  { chat }: DocumentContext,
+  { chat, hideExcludedNames }: DocumentContext,
   messages: readonly DocumentMessage[],
-  maskExcludedNames: NameMask,
   signal: AbortSignal,
 ): Promise<RecordAttachment[]> {
   const attachments: RecordAttachment[] = [];
@@ -124,7 +125,7 @@ async function listAttachments(
     if (attachments.length % ATTACHMENT_BATCH_SIZE === 0) await yieldToUi(signal);
     attachments.push({
       messageNumber: number,
-      name: attachment.fileName === null ? MEDIA_LABELS[attachment.type] : maskExcludedNames(attachment.fileName),
+      name: attachment.fileName === null ? MEDIA_LABELS[attachment.type] : hideExcludedNames(attachment.fileName),
       // `attachment.file` is also null for a file that the export holds and the options leave out.
       bytes: chat.messages[number - 1]?.media?.file?.bytes ?? null,
     });
@@ -137,19 +138,17 @@ export async function buildRecordDetails(
   content: RecordContent,
   signal: AbortSignal,
 ): Promise<RecordDetails> {
-  const maskExcludedNames = createExcludedNameMask(context);
-  const maskName = (name: string) => context.rewriter.rewriteName(maskExcludedNames(name));
   const changeFacts = [
     createFact('Phone numbers', describeHiddenNumbers(context, content)),
-    ...listRenameFacts(context, content.title, maskName),
+    ...listRenameFacts(context, content.title),
   ];
   return {
     sections: [
-      { heading: 'Source', facts: listSourceFacts(context, maskName) },
+      { heading: 'Source', facts: listSourceFacts(context) },
       { heading: 'Checking the source', facts: VERIFICATION_FACTS },
       { heading: 'What is included', facts: listSelectionFacts(context, content) },
       { heading: 'What was changed', facts: changeFacts },
     ],
-    attachments: await listAttachments(context, content.messages, maskExcludedNames, signal),
+    attachments: await listAttachments(context, content.messages, signal),
   };
 }

@@ -1,6 +1,7 @@
 import { getParticipantName, type ChatImport } from '../../chat/chat-import';
 import type { Chat, Message, Participant } from '../../chat/model';
 import type { ExportOptions } from '../export-options';
+import { createExcludedNameMask } from './excluded-names';
 import type { DocumentSender } from './model';
 import { createParticipantIndex, type ParticipantIndex } from './participant-index';
 import { createLabelGetter } from './participant-labels';
@@ -22,6 +23,8 @@ export interface DocumentContext extends DocumentSource {
   rewriter: TextRewriter;
   isSelected(message: Message): boolean;
   getLabel(participant: Participant): string;
+  /** For text that no included participant typed, such as the title. */
+  hideExcludedNames(text: string): string;
 }
 
 export function createDocumentContext(source: DocumentSource, onNumber: NumberListener): DocumentContext {
@@ -30,8 +33,8 @@ export function createDocumentContext(source: DocumentSource, onNumber: NumberLi
   const participantIndex = createParticipantIndex(chat.participants, (participant) =>
     getParticipantName(chatImport, participant),
   );
-  const { hideNumbers } = options;
-  const getLabel = createLabelGetter({ preferences: chatImport, participantIndex, excludedIds, hideNumbers });
+  const labelSettings = { preferences: chatImport, participantIndex, excludedIds, hideNumbers: options.hideNumbers };
+  const getLabel = createLabelGetter(labelSettings);
   const createSender = (participant: Participant): DocumentSender => ({
     name: getLabel(participant),
     colorIndex: participant.colorIndex,
@@ -49,5 +52,6 @@ export function createDocumentContext(source: DocumentSource, onNumber: NumberLi
     rewriter: createTextRewriter({ options, participantIndex, getLabel, onNumber }),
     isSelected: createMessageFilter(chat, options),
     getLabel,
+    hideExcludedNames: createExcludedNameMask(chat.participants, labelSettings),
   };
 }

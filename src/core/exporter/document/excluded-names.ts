@@ -1,42 +1,42 @@
 import { getParticipantName } from '../../chat/chat-import';
 import type { Participant } from '../../chat/model';
-import type { DocumentContext } from './document-context';
 import { createNameFinder } from './name-finder';
 import { getBareName } from './participant-index';
-import { HIDDEN_TEXT } from './participant-labels';
+import { HIDDEN_TEXT, type LabelSettings } from './participant-labels';
 import { findPhoneNumbers } from './phone-numbers/find-phone-numbers';
 import { editText } from './text-edits';
 
 const GIVEN_NAME_PATTERN = /^\p{L}{3,}(?= )/u;
 
-/** Returns a function that hides the excluded participants' names, aliases, given names and numbers in a text. */
-export function createExcludedNameMask(context: DocumentContext): (text: string) => string {
-  const { chat, chatImport, excludedIds, participantIndex } = context;
-  if (excludedIds.size === 0) return (text) => text;
+/** Maps each name to whether it is an excluded participant's. An included participant's full name stays readable. */
+function classifyNames(participants: readonly Participant[], { preferences, excludedIds }: LabelSettings) {
+  const isExcludedByName = new Map<string, boolean>();
+  for (const participant of participants) {
+    const isExcluded = excludedIds.has(participant.id);
+    for (const name of [participant.displayName, getParticipantName(preferences, participant)].map(getBareName)) {
+      const givenName = GIVEN_NAME_PATTERN.exec(name)?.[0];
+      if (isExcluded && givenName && !isExcludedByName.has(givenName)) isExcludedByName.set(givenName, true);
+      if (!isExcluded || !isExcludedByName.has(name)) isExcludedByName.set(name, isExcluded);
+    }
+  }
+  return isExcludedByName;
+}
 
-  const listNames = (participant: Participant) =>
-    [participant.displayName, getParticipantName(chatImport, participant)].map(getBareName);
-  const toEntries = (participant: Participant, names: string[]) =>
-    names.map((name) => [name, excludedIds.has(participant.id)] as const);
-  const excludedParticipants = chat.participants.filter(({ id }) => excludedIds.has(id));
-  const givenNameEntries = excludedParticipants.flatMap((participant) =>
-    toEntries(
-      participant,
-      listNames(participant).flatMap((name) => GIVEN_NAME_PATTERN.exec(name) ?? []),
-    ),
-  );
-  const fullNameEntries = chat.participants.flatMap((participant) => toEntries(participant, listNames(participant)));
-  // A later entry wins, so an included participant's full name stays readable.
-  const findNames = createNameFinder(new Map([...givenNameEntries, ...fullNameEntries]));
+/** Returns a function that hides the excluded participants' names, aliases, given names and numbers in a text. */
+export function createExcludedNameMask(
+  participants: readonly Participant[],
+  settings: LabelSettings,
+): (text: string) => string {
+  const { excludedIds, participantIndex } = settings;
+  if (excludedIds.size === 0) return (text) => text;
+  const findNames = createNameFinder(classifyNames(participants, settings));
 
   return (text) => {
     const names = findNames(text).filter(({ value: isExcluded }) => isExcluded);
     const numbers = findPhoneNumbers(text, participantIndex.senderNumbers).filter(
       ({ participant }) => participant && excludedIds.has(participant.id),
     );
-    return editText(
-      text,
-      [...names, ...numbers].map(({ start, end }) => ({ start, end, replacement: HIDDEN_TEXT })),
-    );
+    const edits = [...names, ...numbers].map(({ start, end }) => ({ start, end, replacement: HIDDEN_TEXT }));
+    return editText(text, edits);
   };
 }

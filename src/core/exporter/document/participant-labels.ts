@@ -13,6 +13,11 @@ export interface LabelSettings {
   hideNumbers: boolean;
 }
 
+/** True when `•••` replaced part of a name and no letter remains. */
+export function isEntirelyHidden(name: string): boolean {
+  return name.includes(HIDDEN_TEXT) && !containsLetter(name);
+}
+
 /** Exemptions do not apply to a name. */
 export function hideNumbersInName(name: string, { senderNumbers }: ParticipantIndex): string {
   const edits = findPhoneNumbers(name, senderNumbers).map((number) => ({ ...number, replacement: HIDDEN_TEXT }));
@@ -25,8 +30,9 @@ export function createLabelGetter(settings: LabelSettings): (participant: Partic
 
   function createHiddenLabel(participant: Participant, index: number): string {
     const name = getParticipantName(preferences, participant);
-    const isAliasShown = name !== participant.displayName && containsLetter(name) && !excludedIds.has(participant.id);
-    return isAliasShown ? hideNumbersInName(name, participantIndex) : `Participant ${index + 1}`;
+    const redactedName = hideNumbersInName(name, participantIndex);
+    const hasAlias = name !== participant.displayName && !excludedIds.has(participant.id);
+    return hasAlias && !isEntirelyHidden(redactedName) ? redactedName : `Participant ${index + 1}`;
   }
 
   const hiddenParticipants = hideNumbers ? participantIndex.numberedParticipants : [];

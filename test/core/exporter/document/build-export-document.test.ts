@@ -177,3 +177,11 @@ it.each([
 
   expect((await buildDocument(buildChat(senders, { name }), { participantIds: ['Ana'] })).title).toBe(expectedTitle);
 });
+
+it('does not name an excluded admin in a deleted message', async () => {
+  const chat = buildChat([{ kind: 'deleted', body: 'This message was deleted by admin Bram' }, { senderId: 'Bram' }]);
+
+  expect(listTexts(await buildDocument(chat, { participantIds: ['Ana'] }))).toEqual([
+    'This message was deleted by admin •••',
+  ]);
+});

@@ -34,6 +34,7 @@ describe('senders', () => {
 
   it.each([
     [FIRST_SENDER, 'Plumber', 'Plumber'],
+    [FIRST_SENDER, '🔧', '🔧'],
     [FIRST_SENDER, 'Plumber 07700 900123', 'Plumber •••'],
     ['Ana', 'Ana (07700 900999)', 'Ana (•••)'],
     ['Ana', '07700 900999', 'Participant 1'],

@@ -20,6 +20,9 @@ const MAX_SENDER_DIGIT_COUNT = 18;
 /** A separator that can stand between two numbers: a plus sign, or punctuation with a space. */
 const NUMBER_BOUNDARY_PATTERN = /\+|[^\s()]\s/;
 
+const DIGIT_PATTERN = /\p{Nd}/u;
+const LIST_SEPARATOR_PATTERN = /[,:;|\n\u060c\u2022\u3001\uff0c]/g;
+
 export interface PhoneNumber extends TextRange {
   /** ASCII only. Each spelling of a sender's number, and each number that contains it, has that sender's digits. */
   digits: string;
@@ -105,16 +108,29 @@ function findLiteralNumbers(text: string, senderNumbers: SenderNumberIndex): Pho
     );
 }
 
-/**
- * Finds every run of at least `MIN_DIGIT_COUNT` digits, except dates and generated file names, in linear time. A
- * sender's number is found even where it has the form of a date.
- */
-export function findPhoneNumbers(text: string, senderNumbers: SenderNumberIndex): PhoneNumber[] {
+/** `%20` can be an escape or a percent sign before a number, so both readings count. */
+function findEncodedOrLiteralNumbers(text: string, senderNumbers: SenderNumberIndex): PhoneNumber[] {
   const literalNumbers = findLiteralNumbers(text, senderNumbers);
   if (!text.includes('%')) return literalNumbers;
-
-  // `%20` can be an escape or a percent sign before a number, so both readings count.
   const decodedNumbers = findLiteralNumbers(decodePercentEncoding(text), senderNumbers);
   const isDecodedNumber = createOverlapTest(text.length, decodedNumbers);
   return [...decodedNumbers, ...literalNumbers.filter((number) => !isDecodedNumber(number))];
+}
+
+/** A list separator ends an unknown number, as in `12:30, 14:45`, but it does not conceal a sender's number. */
+function findInterruptedSenderNumbers(text: string, senderNumbers: SenderNumberIndex): PhoneNumber[] {
+  if (senderNumbers.isEmpty) return [];
+  const joinedText = text.replace(LIST_SEPARATOR_PATTERN, ' ');
+  return findLiteralNumbers(joinedText, senderNumbers).filter(
+    ({ start, end, participant }) => participant && joinedText.slice(start, end) !== text.slice(start, end),
+  );
+}
+
+/**
+ * Finds every run of at least `MIN_DIGIT_COUNT` digits, except dates and generated file names, in linear time. A
+ * sender's number is found even where it has the form of a date. Two results can overlap.
+ */
+export function findPhoneNumbers(text: string, senderNumbers: SenderNumberIndex): PhoneNumber[] {
+  if (!DIGIT_PATTERN.test(text)) return [];
+  return [...findInterruptedSenderNumbers(text, senderNumbers), ...findEncodedOrLiteralNumbers(text, senderNumbers)];
 }

@@ -134,6 +134,13 @@ describe("a sender's number", () => {
     },
   );
 
+  it.each(['07700\n900123', '44,7700,900,123', '077:009:001:23'])(
+    'is found across the list separators of %j',
+    (text) => {
+      expect(markNumbers(`${text}, 12`, [SENDER])).toBe('SENDER, 12');
+    },
+  );
+
   it('leaves a short number beside it readable', () => {
     expect(markNumbers('447700900123 5 minutes', [SENDER])).toBe('SENDER 5 minutes');
   });
