@@ -2,6 +2,8 @@ import { getFormattedText } from '../../src/core/chat/formatted-text';
 import type { Chat, Message } from '../../src/core/chat/model';
 import { getTextDirection } from '../../src/core/chat/text-direction';
 
+const CHUNK_MESSAGE_COUNT = 2000;
+
 function toMessageJson(message: Message, senderNames: ReadonlyMap<string, string>) {
   const { index, sentAt, senderId, kind, isEdited, isForwarded, replyToIndex, quote, media, pollOptions } = message;
   const { text, spans } = getFormattedText(message);
@@ -32,3 +34,13 @@ export function toChatJson(chat: Chat) {
 }
 
 export type ChatJson = ReturnType<typeof toChatJson>;
+
+/** Yields `toChatJson(chat)` as JSON in chunks, because the JSON of a large chat exceeds the maximum string length. */
+export function* serializeChatJson(chat: Chat): Generator<string> {
+  yield `{"chat":${JSON.stringify(toChatJson({ ...chat, messages: [] }).chat)},"messages":[`;
+  for (let start = 0; start < chat.messages.length; start += CHUNK_MESSAGE_COUNT) {
+    const { messages } = toChatJson({ ...chat, messages: chat.messages.slice(start, start + CHUNK_MESSAGE_COUNT) });
+    yield `${start === 0 ? '' : ','}\n${messages.map((message) => JSON.stringify(message)).join(',\n')}`;
+  }
+  yield '\n]}\n';
+}
