@@ -3,13 +3,15 @@ import { View } from 'react-native';
 import { useTheme } from '../../contexts/theme-context';
 import { getSenderColor } from '../../styles/colors';
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
+import { Icon, type IconName } from '../Icon';
 
 interface AvatarProps {
   name: string;
   /** A participant's colour. A chat's avatar derives one from `name`. */
   colorIndex?: number;
   size?: number;
+  /** Shown when `name` has no letter. */
+  icon?: IconName;
 }
 
 const FIRST_LETTER_OF_WORD = /(?<![\p{L}\p{M}\p{N}'’])\p{L}/gu;
@@ -18,7 +20,7 @@ function getInitials(name: string): string {
   return (name.match(FIRST_LETTER_OF_WORD) ?? []).slice(0, 2).join('\u200C').toUpperCase();
 }
 
-export function Avatar({ name, colorIndex = name.length, size = 40 }: AvatarProps) {
+export function Avatar({ name, colorIndex = name.length, size = 40, icon = 'person' }: AvatarProps) {
   const { scheme } = useTheme();
   const initials = getInitials(name);
   return (
@@ -28,7 +30,7 @@ export function Avatar({ name, colorIndex = name.length, size = 40 }: AvatarProp
       style={{ width: size, height: size }}
     >
       {initials === '' ? (
-        <Icon name="person" size={size * 0.45} />
+        <Icon name={icon} size={size * 0.45} />
       ) : (
         <AppText
           variant="bodyStrong"

@@ -9,14 +9,16 @@ interface ScreenHeaderProps {
   title?: string;
   /** Replaces going back to the previous screen. */
   onBack?(): void;
+  /** What a screen reader announces for the chevron. */
+  backLabel?: string;
 }
 
 /** A back chevron, then `title` or `children`, over an accent hairline. */
-export function ScreenHeader({ title, onBack, children }: PropsWithChildren<ScreenHeaderProps>) {
+export function ScreenHeader({ title, onBack, backLabel = 'Back', children }: PropsWithChildren<ScreenHeaderProps>) {
   const goBack = useGoBack();
   return (
     <View className="min-h-[64px] flex-row items-center gap-1 border-b border-accent px-2 py-2">
-      <IconButton icon="chevron-back" label="Back" color="accent" size={26} onPress={onBack ?? goBack} />
+      <IconButton icon="chevron-back" label={backLabel} color="accent" size={26} onPress={onBack ?? goBack} />
       {title !== undefined && (
         <AppText role="heading" variant="title" numberOfLines={1} className="flex-1">
           {title}

@@ -18,6 +18,7 @@ interface SliderProps {
   isDisabled?: boolean;
 }
 
+const THUMB_SIZE = 20;
 const SLIDER_STYLE = { flexGrow: 1, flexShrink: 1, height: 44 };
 
 /** Fills the free width of a row. */
@@ -36,6 +37,7 @@ export function Slider(props: SliderProps) {
       step={step}
       disabled={isDisabled}
       tapToSeek
+      thumbSize={THUMB_SIZE}
       onValueChange={onChange}
       thumbTintColor={fillColor}
       minimumTrackTintColor={fillColor}

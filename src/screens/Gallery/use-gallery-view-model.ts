@@ -1,0 +1,42 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo, useRef, useState } from 'react';
+import type { GalleryRefType } from 'react-native-zoom-toolkit';
+
+import { useLoadedChat } from '../../contexts/loaded-chat-context';
+import { getParticipantName } from '../../core/chat/chat-import';
+import type { Message } from '../../core/chat/model';
+import { formatShortDate, formatTime } from '../../core/format/dates';
+import { useAppSelector } from '../../store/hooks';
+
+/** The pager copies its data to the UI thread, so it gets indexes instead of messages. */
+function listPhotoIndexes(messages: readonly Message[]): number[] {
+  return messages.filter(({ media }) => media?.type === 'photo' && media.file).map(({ index }) => index);
+}
+
+export function useGalleryViewModel() {
+  const { messageIndex } = useLocalSearchParams<{ messageIndex?: string }>();
+  const { chatImport, chat } = useLoadedChat();
+  const clock = useAppSelector((state) => state.settings.defaultClock);
+  const photoIndexes = useMemo(() => listPhotoIndexes(chat.messages), [chat]);
+  const [initialPosition] = useState(() => Math.max(0, photoIndexes.indexOf(Number(messageIndex))));
+  const [position, setPosition] = useState(initialPosition);
+  const [areControlsVisible, setAreControlsVisible] = useState(true);
+  const pagerRef = useRef<GalleryRefType>(null);
+
+  const message = chat.messages[photoIndexes[position] ?? -1];
+  const sender = chat.participants.find(({ id }) => id === message?.senderId);
+
+  return {
+    pagerRef,
+    photoIndexes,
+    initialPosition,
+    position,
+    message,
+    senderName: sender ? getParticipantName(chatImport, sender) : '',
+    dateText: message ? `${formatShortDate(message.sentAt)}, ${formatTime(message.sentAt, clock)}` : '',
+    areControlsVisible,
+    setPosition,
+    showPhoto: (nextPosition: number) => pagerRef.current?.setIndex(nextPosition),
+    toggleControls: () => setAreControlsVisible((areVisible) => !areVisible),
+  };
+}

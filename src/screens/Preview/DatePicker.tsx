@@ -1,0 +1,44 @@
+import { useBottomSheet } from '@gorhom/bottom-sheet';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Calendar } from '../../components/Calendar';
+import { useLoadedChat } from '../../contexts/loaded-chat-context';
+import { indexChatDays } from '../../core/chat/chat-days';
+import { getCalendarDate } from '../../core/format/dates';
+import type { ScrollTarget } from './list/use-message-window';
+
+interface DatePickerProps {
+  /** The calendar opens on the day of this message. */
+  visibleIndex: number;
+  onJump(target: ScrollTarget): void;
+}
+
+export function DatePicker({ visibleIndex, onJump }: DatePickerProps) {
+  const { messages } = useLoadedChat().chat;
+  const sheet = useBottomSheet();
+  const days = useMemo(() => indexChatDays(messages), [messages]);
+  const lastIndex = messages.length - 1;
+
+  function jumpTo(messageIndex: number) {
+    onJump({ messageIndex, viewPosition: 0 });
+    sheet.close();
+  }
+
+  return (
+    <>
+      <Calendar
+        value={getCalendarDate(messages[visibleIndex]?.sentAt ?? days.firstDate)}
+        min={days.firstDate}
+        max={days.lastDate}
+        markedDates={days.dates}
+        onChange={(date) => jumpTo(days.findMessageIndex(date) ?? lastIndex)}
+      />
+      <View className="flex-row flex-wrap gap-3 px-6 pt-2">
+        <Button label="Oldest" icon="arrow-up" variant="secondary" className="grow" onPress={() => jumpTo(0)} />
+        <Button label="Newest" icon="arrow-down" variant="secondary" className="grow" onPress={() => jumpTo(lastIndex)} />
+      </View>
+    </>
+  );
+}

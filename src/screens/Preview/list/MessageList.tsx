@@ -1,0 +1,75 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+
+import { MessageItem } from '../message/MessageItem';
+import { ListOverlay, type ListOverlayHandle } from './ListOverlay';
+import type { MessageRow } from './message-rows';
+import type { MessageWindow } from './use-message-window';
+
+interface MessageListProps {
+  messageWindow: MessageWindow;
+  onStartReached(): void;
+  onEndReached(): void;
+  onFirstVisibleIndexChange(messageIndex: number): void;
+}
+
+/** In list heights. */
+const PAGE_LOAD_DISTANCE = 2;
+const CONTENT_STYLE = { paddingBottom: 12 };
+
+function renderRow({ item }: ListRenderItemInfo<MessageRow>) {
+  return <MessageItem row={item} />;
+}
+
+function getRowType({ message }: MessageRow): string {
+  return message.media?.file ? message.media.type : message.kind;
+}
+
+export function MessageList({ messageWindow, onFirstVisibleIndexChange, ...pagingProps }: MessageListProps) {
+  const { id, rows, startIndex, target } = messageWindow;
+  const listRef = useRef<FlashListRef<MessageRow>>(null);
+  const overlayRef = useRef<ListOverlayHandle>(null);
+  const [isLaidOut, setIsLaidOut] = useState(false);
+
+  // With keys that no other window has, the list does not try to keep its position when the window is replaced.
+  const getRowKey = useCallback((row: MessageRow) => `${id}-${row.message.index}`, [id]);
+
+  const scrollToTarget = useEffectEvent(() =>
+    listRef.current?.scrollToIndex({ index: target.messageIndex - startIndex, viewPosition: target.viewPosition }),
+  );
+
+  useLayoutEffect(() => {
+    if (isLaidOut) void scrollToTarget();
+  }, [isLaidOut, id, target]);
+
+  function reportScroll() {
+    const { startIndex: firstOffset = 0, endIndex: lastOffset = 0 } = listRef.current?.computeVisibleIndices() ?? {};
+    const firstRow = rows[firstOffset];
+    if (!firstRow) return;
+    overlayRef.current?.reportScroll({ firstRow, lastIndex: startIndex + lastOffset });
+    onFirstVisibleIndexChange(firstRow.message.index);
+  }
+
+  return (
+    <>
+      <FlashList
+        {...pagingProps}
+        ref={listRef}
+        testID="message-list"
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        onLoad={() => setIsLaidOut(true)}
+        onScroll={reportScroll}
+        onStartReachedThreshold={PAGE_LOAD_DISTANCE}
+        onEndReachedThreshold={PAGE_LOAD_DISTANCE}
+        showsVerticalScrollIndicator={false}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={CONTENT_STYLE}
+      />
+      <ListOverlay ref={overlayRef} />
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { ChatText } from '../../../components/ChatText';
+import { Icon } from '../../../components/Icon';
+import { useTheme } from '../../../contexts/theme-context';
+import { getFormattedText } from '../../../core/chat/formatted-text';
+import { getTextDirection } from '../../../core/chat/text-direction';
+import { formatTime } from '../../../core/format/dates';
+import { useBubble } from './bubble-context';
+import { useMessageContext } from './message-context';
+
+/** One to three emoji, each with its modifiers and joined parts. */
+const EMOJI_ONLY_PATTERN =
+  /^(?:\p{Extended_Pictographic}(?:[\ufe0f\u{1f3fb}-\u{1f3ff}]|\u200d\p{Extended_Pictographic})*){1,3}$/u;
+
+const EMOJI_FONT_SIZE = 34;
+
+function MessageBody() {
+  const { colors } = useTheme();
+  const { message, isOwn, textTone, mutedTone, highlight } = useBubble();
+  const content = getFormattedText(message);
+
+  if (message.kind === 'deleted') {
+    return (
+      <View className="shrink flex-row items-center gap-1.5">
+        <Icon name="ban-outline" size={16} color={mutedTone} />
+        <ChatText
+          content={content.text || 'This message was deleted'}
+          color={colors[mutedTone]}
+          fontSize={15}
+          emphasis="italic"
+          highlight={highlight}
+          className="shrink"
+        />
+      </View>
+    );
+  }
+
+  return (
+    <ChatText
+      content={content}
+      color={colors[textTone]}
+      linkColor={isOwn ? colors.onAccent : colors.accent}
+      fontSize={message.kind === 'text' && EMOJI_ONLY_PATTERN.test(content.text) ? EMOJI_FONT_SIZE : undefined}
+      highlight={highlight}
+      className="shrink grow"
+    />
+  );
+}
+
+/** The text or caption, then the time. They share a line when both fit. */
+export function BubbleText() {
+  const { clock } = useMessageContext();
+  const { message, sender, mutedTone } = useBubble();
+  const hasBody = message.kind === 'deleted' || (message.body !== '' && !message.pollOptions);
+  const directionClassName = hasBody && getTextDirection(message.body) === 'rtl' ? 'flex-row-reverse' : 'flex-row';
+  const paddingClassName = message.media || message.quote || message.pollOptions ? 'pb-0.5' : 'py-1';
+  const timeText = `${message.isEdited ? 'Edited · ' : ''}${formatTime(message.sentAt, clock)}`;
+
+  return (
+    <View className={`flex-wrap items-end justify-end gap-x-2 px-2 ${directionClassName} ${paddingClassName}`}>
+      {hasBody && <MessageBody />}
+      <AppText aria-label={`${sender.name}, ${timeText}`} variant="small" tone={mutedTone}>
+        {timeText}
+      </AppText>
+    </View>
+  );
+}
