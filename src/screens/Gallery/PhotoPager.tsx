@@ -21,7 +21,14 @@ const MOUNTED_PHOTO_COUNT = 3;
 const PHOTO_GAP = 16;
 const DISMISS_DISTANCE = 120;
 
-export function PhotoPager({ ref, photoIndexes, initialPosition, onPositionChange, onTap, onDismiss }: PhotoPagerProps) {
+export function PhotoPager({
+  ref,
+  photoIndexes,
+  initialPosition,
+  onPositionChange,
+  onTap,
+  onDismiss,
+}: PhotoPagerProps) {
   const { messages } = useLoadedChat().chat;
   const [size, setSize] = useState<Size<number>>({ width: 0, height: 0 });
 

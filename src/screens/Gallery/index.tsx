@@ -44,7 +44,12 @@ export function GalleryScreen() {
                 {viewModel.dateText}
               </AppText>
             </View>
-            <IconButton icon="share-outline" label="Share photo" color="onAccent" onPress={() => file && shareAttachment(file)} />
+            <IconButton
+              icon="share-outline"
+              label="Share photo"
+              color="onAccent"
+              onPress={() => file && shareAttachment(file)}
+            />
           </View>
         </GalleryBar>
       )}

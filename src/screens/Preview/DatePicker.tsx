@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Calendar } from '../../components/Calendar';
 import { useLoadedChat } from '../../contexts/loaded-chat-context';
-import { indexChatDays } from '../../core/chat/chat-days';
+import { getChatDates } from '../../core/chat/chat-dates';
+import { findMessageByDate } from '../../core/chat/search-by-date';
 import { getCalendarDate } from '../../core/format/dates';
 import type { ScrollTarget } from './list/use-message-window';
 
@@ -16,9 +17,10 @@ interface DatePickerProps {
 }
 
 export function DatePicker({ visibleIndex, onJump }: DatePickerProps) {
-  const { messages } = useLoadedChat().chat;
+  const { chat } = useLoadedChat();
+  const { messages } = chat;
   const sheet = useBottomSheet();
-  const days = useMemo(() => indexChatDays(messages), [messages]);
+  const { dates, firstDate, lastDate } = useMemo(() => getChatDates(chat), [chat]);
   const lastIndex = messages.length - 1;
 
   function jumpTo(messageIndex: number) {
@@ -29,15 +31,21 @@ export function DatePicker({ visibleIndex, onJump }: DatePickerProps) {
   return (
     <>
       <Calendar
-        value={getCalendarDate(messages[visibleIndex]?.sentAt ?? days.firstDate)}
-        min={days.firstDate}
-        max={days.lastDate}
-        markedDates={days.dates}
-        onChange={(date) => jumpTo(days.findMessageIndex(date) ?? lastIndex)}
+        value={getCalendarDate(messages[visibleIndex]?.sentAt ?? firstDate)}
+        min={firstDate}
+        max={lastDate}
+        markedDates={dates}
+        onChange={(date) => jumpTo(findMessageByDate(messages, date)?.index ?? lastIndex)}
       />
       <View className="flex-row flex-wrap gap-3 px-6 pt-2">
         <Button label="Oldest" icon="arrow-up" variant="secondary" className="grow" onPress={() => jumpTo(0)} />
-        <Button label="Newest" icon="arrow-down" variant="secondary" className="grow" onPress={() => jumpTo(lastIndex)} />
+        <Button
+          label="Newest"
+          icon="arrow-down"
+          variant="secondary"
+          className="grow"
+          onPress={() => jumpTo(lastIndex)}
+        />
       </View>
     </>
   );

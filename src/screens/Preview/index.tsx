@@ -24,7 +24,12 @@ export function PreviewScreen() {
   return (
     <MessageContext value={viewModel.messageContext}>
       <Screen hasBottomBar>
-        <KeyboardAvoidingView behavior="padding" enabled={search.isOpen} aria-hidden={sheet !== null} className="flex-1">
+        <KeyboardAvoidingView
+          behavior="padding"
+          enabled={search.isOpen}
+          aria-hidden={sheet !== null}
+          className="flex-1"
+        >
           {search.isOpen ? (
             <SearchHeader search={search} />
           ) : (
@@ -61,7 +66,11 @@ export function PreviewScreen() {
           </Sheet>
         )}
         {sheet?.name === 'matches' && (
-          <Sheet title={formatCount(search.result.matchIndexes.length, 'match', 'matches')} hasList onClose={closeSheet}>
+          <Sheet
+            title={formatCount(search.result.matchIndexes.length, 'match', 'matches')}
+            hasList
+            onClose={closeSheet}
+          >
             <SearchResultList search={search} />
           </Sheet>
         )}

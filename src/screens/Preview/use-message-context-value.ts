@@ -56,6 +56,17 @@ export function useMessageContextValue(
         router.navigate(`/chat/${importId}/gallery?messageIndex=${messageIndex}`);
       },
     }),
-    [senders, showsSenderNames, clock, foldedQuery, activeMatchIndex, flashedIndex, playback, scrollTo, router, importId],
+    [
+      senders,
+      showsSenderNames,
+      clock,
+      foldedQuery,
+      activeMatchIndex,
+      flashedIndex,
+      playback,
+      scrollTo,
+      router,
+      importId,
+    ],
   );
 }

@@ -29,10 +29,20 @@ export function ChatDetails() {
         onRename={setRenameTarget}
       />
       {renameTarget === 'chat' && (
-        <RenameDialog {...dialogProps} title="Rename chat" currentName={getChatTitle(chatImport)} originalName={chatImport.chatName} />
+        <RenameDialog
+          {...dialogProps}
+          title="Rename chat"
+          currentName={getChatTitle(chatImport)}
+          originalName={chatImport.chatName}
+        />
       )}
       {renameTarget !== null && renameTarget !== 'chat' && (
-        <RenameDialog {...dialogProps} title="Rename person" currentName={renameTarget.name} originalName={renameTarget.displayName} />
+        <RenameDialog
+          {...dialogProps}
+          title="Rename person"
+          currentName={renameTarget.name}
+          originalName={renameTarget.displayName}
+        />
       )}
     </>
   );

@@ -6,7 +6,7 @@ import { Avatar } from '../../../components/Avatar';
 import { IconButton } from '../../../components/IconButton';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useLoadedChat } from '../../../contexts/loaded-chat-context';
-import { indexChatDays } from '../../../core/chat/chat-days';
+import { getChatDates } from '../../../core/chat/chat-dates';
 import { getChatTitle } from '../../../core/chat/chat-import';
 import { formatLongDate, formatPeriod, formatShortDate } from '../../../core/format/dates';
 import { formatNumber } from '../../../core/format/quantities';
@@ -26,7 +26,7 @@ function Total({ count, singular, plural }: { count: number; singular: string; p
 export function ChatSummary({ onRenameChat }: { onRenameChat(): void }) {
   const { chatImport, chat } = useLoadedChat();
   const { setDayAndMonthSwapped } = useChatPreferences();
-  const { firstDate, lastDate } = useMemo(() => indexChatDays(chat.messages), [chat]);
+  const { firstDate, lastDate } = useMemo(() => getChatDates(chat), [chat]);
   const title = getChatTitle(chatImport);
   const isSwapped = chatImport.dateOrderOverride !== null;
 

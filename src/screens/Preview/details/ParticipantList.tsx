@@ -36,7 +36,11 @@ function OwnerOption({ label, description, avatar, isSelected, onPress }: OwnerO
         description={description}
         leading={avatar}
         trailing={
-          <Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} size={24} color={isSelected ? 'accent' : 'textMuted'} />
+          <Icon
+            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+            size={24}
+            color={isSelected ? 'accent' : 'textMuted'}
+          />
         }
         onPress={onPress}
       />
@@ -65,7 +69,13 @@ export function ParticipantList({ header, onSelectOwner, onRename }: Participant
         onPress={() => onSelectOwner(sender.id)}
       />
       {onRename && (
-        <IconButton icon="pencil-outline" label={`Rename ${sender.name}`} size={20} color="accent" onPress={() => onRename(sender)} />
+        <IconButton
+          icon="pencil-outline"
+          label={`Rename ${sender.name}`}
+          size={20}
+          color="accent"
+          onPress={() => onRename(sender)}
+        />
       )}
     </View>
   );

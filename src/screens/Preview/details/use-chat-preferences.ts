@@ -1,22 +1,16 @@
 import { useLoadedChat } from '../../../contexts/loaded-chat-context';
-import { useShowNotice } from '../../../contexts/notice-context';
 import type { ChatPreferences } from '../../../core/chat/chat-import';
 import type { Participant } from '../../../core/chat/model';
 import { swapDayAndMonth } from '../../../core/parser/date-order';
-import { useAppDispatch } from '../../../store/hooks';
+import { useStorageAction } from '../../../hooks/use-storage-action';
 import { updateChatPreferences } from '../../../store/import-thunks';
 
 export function useChatPreferences() {
   const { chatImport } = useLoadedChat();
-  const dispatch = useAppDispatch();
-  const showNotice = useShowNotice();
+  const runStorageAction = useStorageAction();
 
   function saveChanges(changes: Partial<ChatPreferences>) {
-    try {
-      dispatch(updateChatPreferences(chatImport.id, changes));
-    } catch {
-      showNotice('That change could not be saved. Free up some space, then try again.');
-    }
+    void runStorageAction(updateChatPreferences(chatImport.id, changes), 'That change could not be saved.');
   }
 
   function renameParticipant({ id, displayName }: Participant, name: string) {

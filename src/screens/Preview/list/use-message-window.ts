@@ -57,9 +57,11 @@ export function useMessageWindow(messages: readonly Message[], target: ScrollTar
     return () => void (isCurrent = false);
   }, [files, messages, target]);
 
-  /** Drops `changes` when the window has changed since the page load started. */
+  /** Drops `changes` when the rows have changed since the page load started. */
   function updateWindow(changes: Partial<MessageWindow>) {
-    setMessageWindow((current) => (current && current === messageWindow ? { ...current, ...changes } : current));
+    setMessageWindow((current) =>
+      current && current.rows === messageWindow?.rows ? { ...current, ...changes } : current,
+    );
   }
 
   async function loadEarlierPage() {

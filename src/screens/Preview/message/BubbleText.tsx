@@ -21,12 +21,14 @@ function MessageBody() {
   const { message, isOwn, textTone, mutedTone, highlight } = useBubble();
   const content = getFormattedText(message);
 
-  if (message.kind === 'deleted') {
+  // Android exports a call or a view-once message without any text.
+  if (message.kind === 'deleted' || content.text === '') {
+    const placeholder = message.kind === 'deleted' ? 'This message was deleted' : 'Content not included';
     return (
       <View className="shrink flex-row items-center gap-1.5">
         <Icon name="ban-outline" size={16} color={mutedTone} />
         <ChatText
-          content={content.text || 'This message was deleted'}
+          content={content.text || placeholder}
           color={colors[mutedTone]}
           fontSize={15}
           emphasis="italic"
@@ -53,7 +55,7 @@ function MessageBody() {
 export function BubbleText() {
   const { clock } = useMessageContext();
   const { message, sender, mutedTone } = useBubble();
-  const hasBody = message.kind === 'deleted' || (message.body !== '' && !message.pollOptions);
+  const hasBody = message.media ? message.body !== '' : !message.pollOptions;
   const directionClassName = hasBody && getTextDirection(message.body) === 'rtl' ? 'flex-row-reverse' : 'flex-row';
   const paddingClassName = message.media || message.quote || message.pollOptions ? 'pb-0.5' : 'py-1';
   const timeText = `${message.isEdited ? 'Edited · ' : ''}${formatTime(message.sentAt, clock)}`;

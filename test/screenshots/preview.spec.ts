@@ -1,0 +1,89 @@
+import type { Page } from '@playwright/test';
+
+import { openChat, test } from '../e2e/support/fixtures';
+import {
+  chooseOwner,
+  closeSheet,
+  getButton,
+  getRow,
+  openSampleChat,
+  scrollMessages,
+  scrollUntilVisible,
+  searchChat,
+} from '../e2e/support/preview';
+import { writeEdgeCaseExport } from '../support/edge-case-export';
+import { saveScreenshot } from './save-screenshot';
+
+const PAGE_HEIGHT_PX = 640;
+
+async function savePages(page: Page, name: string, pageCount: number): Promise<void> {
+  for (let pageNumber = 1; pageNumber <= pageCount; pageNumber += 1) {
+    await saveScreenshot(page, `${name}-${pageNumber}`);
+    await scrollMessages(page, PAGE_HEIGHT_PX);
+  }
+}
+
+test('every message kind', async ({ page }) => {
+  await openSampleChat(page, { messageCount: 60 });
+  await saveScreenshot(page, 'preview-owner-prompt');
+  await getButton(page, /Which one is you/).click();
+  await saveScreenshot(page, 'preview-owner-sheet');
+  await page.getByRole('radio', { name: 'Theo' }).click();
+  await getButton(page, 'Play voice note').first().click();
+  await savePages(page, 'preview-messages', 6);
+});
+
+test('search, date and details', async ({ page }) => {
+  await openSampleChat(page, { platform: 'web', messageCount: 2000 });
+  await saveScreenshot(page, 'preview-replies');
+  await getButton(page, 'Search').click();
+  await saveScreenshot(page, 'preview-search-empty');
+  await searchChat(page, 'xylophone');
+  await saveScreenshot(page, 'preview-search-no-matches');
+  await searchChat(page, 'the');
+  await getButton(page, 'Next match').click();
+  await saveScreenshot(page, 'preview-search');
+  await getButton(page, 'Show all matches').click();
+  await saveScreenshot(page, 'preview-search-results');
+  await closeSheet(page);
+  await getButton(page, 'Close search').click();
+
+  await getButton(page, 'Jump to date').click();
+  await saveScreenshot(page, 'preview-calendar');
+  await getButton(page, /choose month and year/).click();
+  await saveScreenshot(page, 'preview-calendar-months');
+  await closeSheet(page);
+
+  await getButton(page, /chat details/).click();
+  await saveScreenshot(page, 'preview-details');
+  await getButton(page, 'Rename Marta').click();
+  await saveScreenshot(page, 'preview-rename');
+});
+
+for (const language of ['ar', 'mixed'] as const) {
+  test(`language ${language}`, async ({ page }) => {
+    await openSampleChat(page, { language, messageCount: 36 });
+    await savePages(page, `preview-language-${language}`, 2);
+  });
+}
+
+test('long names, long texts and damaged media at 320 px', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openChat(page, await writeEdgeCaseExport(test.info().outputPath()));
+  await chooseOwner(page, 'Sam');
+  await saveScreenshot(page, 'preview-narrow-text');
+  await scrollUntilVisible(page, getRow(page, 10));
+  await saveScreenshot(page, 'preview-narrow-tiles');
+  await scrollUntilVisible(page, getRow(page, 12));
+  await getRow(page, 12).getByRole('button').click();
+  await scrollUntilVisible(page, getRow(page, 14));
+  await saveScreenshot(page, 'preview-narrow-damaged');
+  await searchChat(page, 'plumber');
+  await saveScreenshot(page, 'preview-narrow-long-message');
+  await getButton(page, 'Close search').click();
+  await getButton(page, 'Jump to date').click();
+  await saveScreenshot(page, 'preview-narrow-calendar');
+  await closeSheet(page);
+  await getButton(page, /chat details/).click();
+  await saveScreenshot(page, 'preview-narrow-details');
+});
