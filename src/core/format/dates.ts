@@ -53,11 +53,12 @@ export function formatPeriod(first: WallClockTime, last: WallClockTime, formatDa
   return firstText === lastText ? firstText : `${firstText} to ${lastText}`;
 }
 
-const MINUTE_FORMATTERS = { h12: createCachedFormatter('h:mm A'), h24: createCachedFormatter('HH:mm') };
+const formatTwelveHourTime = createCachedFormatter('h:mm A');
 
 /** `19:42` or `7:42 PM` */
 export function formatTime(sentAt: WallClockTime, clock: Clock): string {
-  return MINUTE_FORMATTERS[clock](`1970-01-01T${sentAt.slice(11, 16)}Z`);
+  const time = sentAt.slice(11, 16);
+  return clock === 'h24' ? time : formatTwelveHourTime(`1970-01-01T${time}Z`);
 }
 
 /** `19:42:05` or `7:42:05 PM` */
