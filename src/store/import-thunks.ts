@@ -4,6 +4,7 @@ import { AppError } from '../core/errors/app-error';
 import { importChat } from '../core/importer/import-chat';
 import type { ImportProgress } from '../core/importer/import-progress';
 import { reopenChat } from '../core/importer/reopen-chat';
+import { IMPORTS_DIRECTORY } from '../core/storage-paths';
 import type { Task } from '../core/tasks/task';
 import type { ImportSource } from '../services/import-sources';
 import type { AppThunk } from './create-store';
@@ -33,6 +34,7 @@ export function runImport(source: ImportSource, task: Task<ImportProgress>): App
       reporter.reportSuccess('import', { durationMs: Date.now() - startedAt.getTime(), messageCount, mediaCount });
       return chatImport;
     } catch (error) {
+      await services.files.delete(`${IMPORTS_DIRECTORY}/${request.id}`).catch(() => undefined);
       reporter.reportFailure('import', error);
       throw error;
     }
