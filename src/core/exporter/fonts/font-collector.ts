@@ -1,4 +1,4 @@
-import type { DocumentMessage } from '../document/model';
+import type { DocumentMessage, DocumentSender } from '../document/model';
 import type { FontSelector } from './font-selector';
 import type { FontFace, FontSlice, Typeface } from './model';
 
@@ -13,6 +13,7 @@ export class FontCollector {
   /** The typeface of the message text. */
   readonly typeface: Typeface;
   readonly faces = new Set<FontFace>();
+  private readonly senders = new Set<DocumentSender>();
 
   constructor(selector: FontSelector, typeface: Typeface) {
     this.selector = selector;
@@ -40,7 +41,10 @@ export class FontCollector {
 
   /** Adds all the text that the templates show for `message`. */
   addMessage({ kind, sender, content, quote, attachment, pollOptions }: DocumentMessage): void {
-    if (sender) this.addBodyText(sender.name);
+    if (sender && !this.senders.has(sender)) {
+      this.senders.add(sender);
+      this.addBodyText(sender.name);
+    }
     this.addBodyText(content.text);
     for (const { start, end, style } of content.spans) {
       if (style === 'mono') this.addText(content.text.slice(start, end), 'mono');

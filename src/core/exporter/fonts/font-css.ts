@@ -32,15 +32,15 @@ function renderFontStack({ selector, faces }: FontCollector, typeface: Typeface)
 
 /** Embeds the collected faces, and defines `--font-sans`, `--font-serif`, `--font-mono` and `--font-text`. */
 export async function renderFontCss(fonts: FontAssets, collector: FontCollector, signal: AbortSignal): Promise<string> {
-  let css = '';
-  for (const [family, slices] of Object.entries(FONT_SLICES)) {
-    for (const { ranges, faces } of slices) {
-      for (const face of faces.filter((candidate) => collector.faces.has(candidate))) {
-        css += renderFontFace(family, ranges, face, await fonts.readFontBase64(face.id));
-        await yieldToUi(signal);
-      }
-    }
-  }
+  const rules = Object.entries(FONT_SLICES).flatMap(([family, slices]) =>
+    slices.flatMap(({ ranges, faces }) =>
+      faces
+        .filter((face) => collector.faces.has(face))
+        .map(async (face) => renderFontFace(family, ranges, face, await fonts.readFontBase64(face.id))),
+    ),
+  );
+  const css = (await Promise.all(rules)).join('');
+  await yieldToUi(signal);
   const stacks = (['sans', 'serif', 'mono'] as const).map((typeface) => renderFontStack(collector, typeface));
   return `${css}:root {\n${stacks.join('\n')}\n--font-text: var(--font-${collector.typeface});\n}\n`;
 }

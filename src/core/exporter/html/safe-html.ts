@@ -20,10 +20,10 @@ function escapeText(text: string): string {
 }
 
 function toMarkup(value: HtmlValue | undefined): string {
+  if (value instanceof SafeHtml) return value.markup;
   if (typeof value === 'string') return escapeText(value);
   if (typeof value === 'number') return String(value);
-  if (!value) return '';
-  return value instanceof SafeHtml ? value.markup : value.map(toMarkup).join('');
+  return value ? value.map(toMarkup).join('') : '';
 }
 
 /** Escapes every interpolated string. Values are safe in text and in quoted attributes. */

@@ -1,18 +1,16 @@
-import type { DocumentMessage, DocumentSender } from '../../document/model';
+import type { DocumentMessage } from '../../document/model';
 import type { EmbeddedMedia } from '../embed-media';
 import { html, type SafeHtml } from '../safe-html';
 import type { TemplateContext } from '../template-context';
 import { renderMessageBody } from './message-body';
-import { formatMessageDate, formatMessageTime, renderIdAttribute } from './message-labels';
+import { formatMessageDate, formatMessageTime, renderIdAttribute, renderSender } from './message-labels';
+
+const CONTINUATION_CLASS = html` continued`;
 
 function renderMeta(context: TemplateContext, message: DocumentMessage): SafeHtml {
   let label = formatMessageTime(context, message);
   if (context.hasRecordDetails) label = `No. ${message.number} · ${formatMessageDate(context, message)}, ${label}`;
   return html`<small class="meta"> ${message.isEdited ? `Edited · ${label}` : label}</small>`;
-}
-
-function getClassName(sender: DocumentSender, isContinuation: boolean): string {
-  return `message bubble c${sender.colorIndex}${sender.isOwner ? ' own' : ''}${isContinuation ? ' continued' : ''}`;
 }
 
 /** `isContinuation` is true when the bubble directly follows one of the same sender. */
@@ -22,10 +20,9 @@ export function renderBubble(
   media: EmbeddedMedia | null,
   isContinuation: boolean,
 ): SafeHtml {
-  const { sender } = message;
   const id = renderIdAttribute(context, message);
   const body = renderMessageBody(context, message, media, renderMeta(context, message));
-  if (!sender) return html`<div class="message notice"${id}>${body}</div>`;
-  const className = getClassName(sender, isContinuation);
-  return html`<div class="${className}"${id}><b class="sender">${sender.name}</b>${body}</div>`;
+  if (!message.sender) return html`<div class="message notice"${id}>${body}</div>`;
+  const { className, label } = renderSender(message.sender);
+  return html`<div class="message bubble ${className}${isContinuation && CONTINUATION_CLASS}"${id}>${label}${body}</div>`;
 }

@@ -3,8 +3,9 @@ import type { EmbeddedMedia } from '../embed-media';
 import { html, type SafeHtml } from '../safe-html';
 import type { TemplateContext } from '../template-context';
 import { renderMessageBody } from './message-body';
-import { formatMessageDate, formatMessageTime, renderIdAttribute } from './message-labels';
+import { formatMessageDate, formatMessageTime, renderIdAttribute, renderSender } from './message-labels';
 
+const SYSTEM_SENDER = { className: html`system`, label: html`<b class="sender"></b>` };
 const EDITED_LABEL = html` <small class="edited">Edited</small>`;
 
 export function renderRowHeader({ hasRecordDetails }: TemplateContext): SafeHtml {
@@ -13,12 +14,11 @@ export function renderRowHeader({ hasRecordDetails }: TemplateContext): SafeHtml
 }
 
 export function renderRow(context: TemplateContext, message: DocumentMessage, media: EmbeddedMedia | null): SafeHtml {
-  const { sender } = message;
-  const className = sender ? `message row c${sender.colorIndex}` : 'message row system';
+  const { className, label } = message.sender ? renderSender(message.sender) : SYSTEM_SENDER;
   const id = renderIdAttribute(context, message);
   const number = context.hasRecordDetails && html`<span class="number">${message.number}</span>`;
   const time = formatMessageTime(context, message);
   const date = html`<span class="date">${formatMessageDate(context, message)}, <span>${time}</span></span>`;
   const body = renderMessageBody(context, message, media, message.isEdited ? EDITED_LABEL : null);
-  return html`<div class="${className}"${id}>${number}${date}<b class="sender">${sender && sender.name}</b><div class="body">${body}</div></div>`;
+  return html`<div class="message row ${className}"${id}>${number}${date}${label}<div class="body">${body}</div></div>`;
 }

@@ -1,0 +1,33 @@
+import fc from 'fast-check';
+
+import { splitIntoSections } from '../../../../src/core/exporter/web/page-sections';
+import { buildChat } from '../../../support/build-chat';
+import { buildDocument } from '../../../support/build-document';
+
+const buildEntries = async (months: number[]) =>
+  (await buildDocument(buildChat(months.map((month) => ({ sentAt: `2024-0${month}-01T09:00:00` }))))).entries;
+
+describe('splitIntoSections', () => {
+  it('lists a month once when the time steps backwards', async () => {
+    const months = splitIntoSections(await buildEntries([3, 4, 3, 4, 4])).map(({ month }) => month);
+
+    expect(months).toMatchObject([
+      { id: 'month-2024-03', messageCount: 2 },
+      { id: 'month-2024-04', messageCount: 3 },
+    ]);
+  });
+
+  it('keeps every entry in order, in sections of at most 200', async () => {
+    const monthsArbitrary = fc.array(fc.integer({ min: 1, max: 3 }), { minLength: 1, maxLength: 700, size: 'max' });
+    await fc.assert(
+      fc.asyncProperty(monthsArbitrary, async (months) => {
+        const entries = await buildEntries(months);
+        const sections = splitIntoSections(entries).map((section) => section.entries);
+
+        expect(sections.flat()).toEqual(entries);
+        expect(Math.max(...sections.map(({ length }) => length))).toBeLessThanOrEqual(200);
+      }),
+      { seed: 1, numRuns: 15 },
+    );
+  });
+});
