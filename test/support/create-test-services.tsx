@@ -39,8 +39,11 @@ export function createTestServices() {
     crashReporter: createFakeCrashReporter(),
   } satisfies Partial<Services>;
 
+  const nodeServices = createTemporaryServices();
   return {
-    ...createTemporaryServices(),
+    ...nodeServices,
+    // A copy, so that a test can replace its method.
+    fonts: { ...nodeServices.fonts },
     ...phoneServices,
     deliverShare: (source: ImportSource) => shareListeners.forEach((listener) => listener(source)),
   };

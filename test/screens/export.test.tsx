@@ -1,0 +1,150 @@
+import { router } from 'expo-router';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+
+import { setUpTestServices } from '../support/create-test-services';
+import { pauseMethod } from '../support/pause-method';
+import { renderApp } from '../support/render-app';
+import { writeTranscriptSource } from '../support/transcript-source';
+
+const getServices = setUpTestServices();
+
+const GROUP_LINES = [
+  '15/03/2024, 14:00 - Ana created the group',
+  '15/03/2024, 14:05 - Ana: The claim number is 4471902356',
+  '16/03/2024, 09:00 - Ben: Thanks',
+  '17/03/2024, 18:30 - Cy: See you',
+];
+
+const press = async (role: string, name: string | RegExp) => fireEvent.press(await screen.findByRole(role, { name }));
+const getExportButton = () => screen.getByRole('button', { name: 'Export' });
+const listStoredFiles = async () => [
+  ...(await getServices().files.listFiles('documents')),
+  ...(await getServices().files.listFiles('cache/temporary')),
+];
+
+async function openExportOptions() {
+  const app = await renderApp(getServices());
+  act(() =>
+    getServices().deliverShare(writeTranscriptSource(getServices(), 'WhatsApp Chat with Trip.txt', GROUP_LINES)),
+  );
+  await press('button', 'Export');
+  await screen.findByText(/will be exported/);
+  return app;
+}
+
+async function startWebExport() {
+  await press('radio', 'Web page');
+  fireEvent.press(getExportButton());
+}
+
+describe('Export Options', () => {
+  it('updates the count when a filter changes', async () => {
+    await openExportOptions();
+
+    await press('switch', 'System messages');
+
+    expect(screen.getByText(/^3 messages will be exported/)).toBeOnTheScreen();
+  });
+
+  it('takes the paper from Settings', async () => {
+    getServices().device.regionCode = 'US';
+
+    await openExportOptions();
+
+    expect(screen.getByRole('radio', { name: 'Letter' })).toBeChecked();
+  });
+
+  it('blocks the export when storage is low', async () => {
+    await openExportOptions();
+
+    jest.spyOn(getServices().files, 'getFreeBytes').mockResolvedValue(1000);
+
+    await screen.findByText(/This export needs .* of free space/);
+    expect(getExportButton()).toBeDisabled();
+  });
+});
+
+describe('Progress', () => {
+  it('goes back from the Viewer to the Library', async () => {
+    const app = await openExportOptions();
+    await startWebExport();
+    await screen.findByTestId('web-view');
+
+    await press('button', 'Back');
+
+    expect(app.getPathname()).toBe('/');
+  });
+
+  it('writes one file after a double tap on Export', async () => {
+    await openExportOptions();
+    await press('radio', 'Web page');
+    const exportButton = getExportButton();
+
+    fireEvent.press(exportButton);
+    fireEvent.press(exportButton);
+
+    await screen.findByTestId('web-view');
+    expect(await listStoredFiles()).toHaveLength(1);
+  });
+
+  it('removes the partial file after Cancel', async () => {
+    await openExportOptions();
+    const { pausedMethod, resume } = pauseMethod(getServices().fonts, 'readFontBase64');
+    await startWebExport();
+    await waitFor(() => expect(pausedMethod).toHaveBeenCalled());
+
+    await press('button', 'Cancel');
+    resume();
+
+    await screen.findByText(/will be exported/);
+    expect(await listStoredFiles()).toEqual([]);
+  });
+
+  it('asks before the back button stops an export', async () => {
+    await openExportOptions();
+    pauseMethod(getServices().files, 'openWriter');
+    await startWebExport();
+    await screen.findByText('Making your web page');
+
+    act(() => router.back());
+
+    expect(await screen.findByText('Stop this export?')).toBeOnTheScreen();
+  });
+
+  it('leaves the Library unchanged when the record cannot be saved', async () => {
+    await openExportOptions();
+    jest.spyOn(getServices().keyValueStore, 'setString').mockImplementation(() => {
+      throw new Error('ENOSPC');
+    });
+
+    await startWebExport();
+
+    await screen.findByText('Not enough storage');
+    expect(await listStoredFiles()).toEqual([]);
+  });
+
+  it('succeeds on a retry after a failure', async () => {
+    await openExportOptions();
+    jest.spyOn(getServices().files, 'move').mockRejectedValueOnce(new Error('EIO'));
+    await startWebExport();
+
+    await press('button', 'Try again');
+
+    await screen.findByTestId('web-view');
+    expect(await listStoredFiles()).toHaveLength(1);
+  });
+
+  it('finishes an export while a shared chat is open over it', async () => {
+    await openExportOptions();
+    const { resume } = pauseMethod(getServices().fonts, 'readFontBase64');
+    await startWebExport();
+    const source = writeTranscriptSource(getServices(), 'Dee.txt', ['15/03/2024, 14:05 - Dee: Another chat']);
+    act(() => getServices().deliverShare(source));
+    await screen.findByText(/Another chat/);
+
+    resume();
+
+    await waitFor(async () => expect(await getServices().files.listFiles('documents')).toHaveLength(1));
+    expect(screen.getByText(/Another chat/)).toBeOnTheScreen();
+  });
+});

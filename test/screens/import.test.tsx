@@ -1,0 +1,112 @@
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+
+import type { ImportSource } from '../../src/services/import-sources';
+import { setUpTestServices } from '../support/create-test-services';
+import { pauseMethod } from '../support/pause-method';
+import { renderApp } from '../support/render-app';
+import { writeTranscriptSource } from '../support/transcript-source';
+
+const getServices = setUpTestServices();
+
+function writeChat(name: string): ImportSource {
+  return writeTranscriptSource(getServices(), `WhatsApp Chat with ${name}.txt`, [
+    `15/03/2024, 14:05 - ${name}: Hello from ${name}`,
+  ]);
+}
+
+const share = (source: ImportSource) => act(() => getServices().deliverShare(source));
+const pressButton = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
+
+it('opens the Preview of a picked file', async () => {
+  getServices().picker.pickFiles.mockResolvedValue(writeChat('Ana'));
+  await renderApp(getServices(), '/import');
+
+  await pressButton(/Choose a file/);
+
+  expect(await screen.findByText(/Hello from Ana/)).toBeOnTheScreen();
+});
+
+it('imports the share that launched the app', async () => {
+  const source = writeChat('Ana');
+  const subscribe = (listener: (source: ImportSource) => void) => (listener(source), () => undefined);
+
+  await renderApp({ ...getServices(), incomingShares: { subscribe } });
+
+  expect(await screen.findByText(/Hello from Ana/)).toBeOnTheScreen();
+});
+
+it('imports a share while another chat is open', async () => {
+  await renderApp(getServices());
+  share(writeChat('Ana'));
+  await screen.findByText(/Hello from Ana/);
+
+  share(writeChat('Ben'));
+
+  expect(await screen.findByText(/Hello from Ben/)).toBeOnTheScreen();
+});
+
+it('keeps both chats when a second share arrives during an import', async () => {
+  const { pausedMethod, resume } = pauseMethod(getServices().sources, 'copyFile');
+  await renderApp(getServices());
+  share(writeChat('Ana'));
+  await waitFor(() => expect(pausedMethod).toHaveBeenCalled());
+
+  share(writeChat('Ben'));
+  resume();
+
+  await screen.findByText(/Hello from Ben/);
+  expect(await getServices().files.listNames('cache/imports')).toHaveLength(2);
+});
+
+it('explains a share that holds no file', async () => {
+  await renderApp(getServices());
+
+  share({ kind: 'files', files: [] });
+
+  expect(await screen.findByText(/a link or a piece of text/)).toBeOnTheScreen();
+});
+
+it('explains a picker failure', async () => {
+  getServices().picker.pickDirectory.mockRejectedValue(new Error('provider is unavailable'));
+  await renderApp(getServices(), '/import');
+
+  await pressButton(/Choose a folder/);
+
+  expect(await screen.findByText('Cannot read this file')).toBeOnTheScreen();
+});
+
+it('leaves nothing behind after Cancel', async () => {
+  const { resume } = pauseMethod(getServices().sources, 'copyFile');
+  await renderApp(getServices());
+  share(writeChat('Ana'));
+
+  await pressButton('Cancel');
+  resume();
+
+  await screen.findByRole('button', { name: /Choose a file/ });
+  expect(await getServices().files.listFiles('cache')).toEqual([]);
+});
+
+it('leaves nothing behind when the record cannot be saved', async () => {
+  await renderApp(getServices());
+  jest.spyOn(getServices().keyValueStore, 'setString').mockImplementation(() => {
+    throw new Error('ENOSPC');
+  });
+
+  share(writeChat('Ana'));
+
+  await screen.findByText('Not enough storage');
+  expect(await getServices().files.listFiles('cache')).toEqual([]);
+});
+
+it('explains a chat that the system cleared from the cache', async () => {
+  await renderApp(getServices());
+  share(writeChat('Ana'));
+  await screen.findByText(/Hello from Ana/);
+  await pressButton('Back');
+  await getServices().files.delete('cache/imports');
+
+  await pressButton(/Ana/);
+
+  expect(await screen.findByText('This chat is no longer here')).toBeOnTheScreen();
+});

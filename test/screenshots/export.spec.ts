@@ -1,0 +1,63 @@
+import type { Page } from '@playwright/test';
+
+import { chooseDate, closeSheet, openExportOptions, tapButton, writeSample } from '../e2e/support/export-steps';
+import { test } from '../e2e/support/fixtures';
+import { saveScreenshot } from './save-screenshot';
+
+async function showMessagesSection(page: Page): Promise<void> {
+  await page.getByRole('switch', { name: 'Record details' }).scrollIntoViewIfNeeded();
+}
+
+test.beforeEach(async ({ page }) => openExportOptions(page, await writeSample({ messageCount: 60 })));
+
+test('formats', async ({ page }) => {
+  await page.getByRole('radio', { name: 'Two columns' }).click();
+  await saveScreenshot(page, 'export-pdf');
+  await page.getByRole('radio', { name: 'Web page' }).click();
+  await saveScreenshot(page, 'export-web');
+});
+
+test('people', async ({ page }) => {
+  await tapButton(page, /^People/);
+  await page.getByRole('checkbox', { name: 'Amira' }).click();
+  await saveScreenshot(page, 'export-people');
+});
+
+test('dates', async ({ page }) => {
+  await tapButton(page, /^Dates/);
+  await saveScreenshot(page, 'export-dates');
+  await chooseDate(page, 'From', '16 March 2024');
+  await chooseDate(page, 'To', '15 March 2024');
+  await saveScreenshot(page, 'export-dates-reversed');
+  await closeSheet(page);
+  await showMessagesSection(page);
+  await saveScreenshot(page, 'export-error');
+});
+
+test('numbers', async ({ page }) => {
+  await page.getByRole('switch', { name: 'Hide phone numbers' }).click();
+  await page.getByRole('switch', { name: 'Record details' }).click();
+  await saveScreenshot(page, 'export-record');
+  await tapButton(page, /^Review numbers/);
+  await page.getByRole('switch', { name: 'Leave 4471902356 visible' }).click();
+  await saveScreenshot(page, 'export-numbers');
+});
+
+test('low storage', async ({ page }) => {
+  await page.route('**/call/getFreeBytes', (route) => route.fulfill({ body: '1000' }));
+  await page.getByText('Not enough storage').waitFor();
+  await saveScreenshot(page, 'export-low-storage');
+});
+
+test('progress', async ({ page }) => {
+  await page.route('**/call/printToFile', () => undefined);
+  await Promise.all([page.waitForRequest('**/call/printToFile'), tapButton(page, 'Export')]);
+  await saveScreenshot(page, 'progress');
+});
+
+test('failure', async ({ page }) => {
+  await page.route('**/call/printToFile', (route) => route.fulfill({ status: 500 }));
+  await tapButton(page, 'Export');
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await saveScreenshot(page, 'progress-failed');
+});
