@@ -9,7 +9,7 @@ import { useLoadedChat } from '../../contexts/loaded-chat-context';
 import type { ErrorCode } from '../../core/errors/app-error';
 import { ERROR_TEXTS } from '../../core/errors/error-texts';
 import type { ExportOptions, MessageOrder } from '../../core/exporter/export-options';
-import { formatPeriod, formatShortDate } from '../../core/format/dates';
+import { formatDayAndMonth, formatShortDate } from '../../core/format/dates';
 import { InlineAlert } from './InlineAlert';
 import type { OptionsProps } from './options-props';
 
@@ -25,9 +25,10 @@ const ORDER_SEGMENTS: Segment<MessageOrder>[] = [
 ];
 
 function describeDateRange({ from, to }: ExportOptions): string {
-  if (from !== null && to !== null) return formatPeriod(from, to, formatShortDate);
-  if (from !== null) return `From ${formatShortDate(from)}`;
-  return to === null ? 'All dates' : `Until ${formatShortDate(to)}`;
+  if (from === null) return to === null ? 'All dates' : `Until ${formatShortDate(to)}`;
+  if (to === null) return `From ${formatShortDate(from)}`;
+  const isSameYear = from.slice(0, 4) === to.slice(0, 4);
+  return `${isSameYear ? formatDayAndMonth(from) : formatShortDate(from)} to ${formatShortDate(to)}`;
 }
 
 export function MessagesSection({
