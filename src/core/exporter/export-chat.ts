@@ -4,7 +4,7 @@ import { AppError, toAppError } from '../errors/app-error';
 import { throwIfCancelled, type Task } from '../tasks/task';
 import { buildExportDocument, type DocumentRequest } from './document/build-export-document';
 import type { ExportDocument } from './document/model';
-import { getSelectionError, selectMessages } from './document/select-messages';
+import { selectMessages, throwIfSelectionInvalid } from './document/select-messages';
 import { estimateExportBytes, isStorageLow } from './estimate-size';
 import type { ExportProgress } from './export-progress';
 import { writeWebPage } from './web/write-web-page';
@@ -42,8 +42,7 @@ function createSubtask(task: Task<ExportProgress>, start: number, end: number): 
 
 async function checkPreconditions({ files }: ExportServices, { chat, options }: ExportRequest): Promise<void> {
   const messages = selectMessages(chat, options);
-  const errorCode = getSelectionError(options, messages.length);
-  if (errorCode) throw new AppError(errorCode, `options select ${messages.length} of ${chat.messages.length} messages`);
+  throwIfSelectionInvalid(options, messages.length);
 
   const estimatedBytes = estimateExportBytes(messages, options);
   const freeBytes = await files.getFreeBytes();
@@ -63,7 +62,7 @@ async function writeOutput(
     await writeWebPage(services, exportDocument, outputPath, task);
     return null;
   }
-  // The PDF library is slow to load, and most sessions do not need it.
+  // The PDF library is slow to load, and neither start-up nor a web page needs it.
   const { writePdf } = await import('./pdf/write-pdf');
   return (await writePdf(services, exportDocument, outputPath, task)).pageCount;
 }

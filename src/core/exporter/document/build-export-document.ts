@@ -1,6 +1,5 @@
 import type { CalendarDate, TextDirection } from '../../chat/model';
-import { AppError } from '../../errors/app-error';
-import type { Task } from '../../tasks/task';
+import { yieldToUi, type Task } from '../../tasks/task';
 import type { ExportProgress } from '../export-progress';
 import { buildEntries } from './build-entries';
 import { buildRecordDetails } from './build-record-details';
@@ -9,7 +8,7 @@ import { listNotes } from './describe-options';
 import { createDocumentContext, type DocumentContext, type DocumentSource } from './document-context';
 import type { DocumentMessage, DocumentSummary, ExportDocument } from './model';
 import { containsLetter } from './participant-index';
-import { getSelectionError } from './select-messages';
+import { throwIfSelectionInvalid } from './select-messages';
 
 export interface DocumentRequest extends DocumentSource {
   createdOn: CalendarDate;
@@ -58,8 +57,8 @@ export async function buildExportDocument(
   });
   const entries = await buildEntries(context, task);
   const messages = entries.filter((entry) => entry.type === 'message');
-  const errorCode = getSelectionError(options, messages.length);
-  if (errorCode) throw new AppError(errorCode, `options select ${messages.length} of ${chat.messages.length} messages`);
+  throwIfSelectionInvalid(options, messages.length);
+  await yieldToUi(task.signal);
 
   const title = buildTitle(context);
   const visibleNumberCount = visibleNumbers.size;

@@ -42,7 +42,7 @@ function redactOriginalName(name: string, { rewriter, hideExcludedNames }: Docum
 function describeDateOrder({ chat, chatImport }: DocumentContext): string {
   const label = DATE_ORDER_LABELS[chat.dateOrder];
   if (chatImport.dateOrderOverride !== null) return `${label}, as chosen by the person who made this document`;
-  return chat.isDateOrderAmbiguous ? `${label}. The dates would also be valid with day and month swapped` : label;
+  return chat.isDateOrderAmbiguous ? `${label}. The dates would also be valid with day and month swapped.` : label;
 }
 
 function listSourceFacts(context: DocumentContext): RecordFact[] {
@@ -53,7 +53,7 @@ function listSourceFacts(context: DocumentContext): RecordFact[] {
     createCodeFact('SHA-256', chatImport.transcriptSha256),
     createFact('Exported from', PLATFORM_LABELS[chat.platform]),
     createFact('Date order', describeDateOrder(context)),
-    createFact('Times', 'As the phone showed them when the chat was exported. The export gives no time zone'),
+    createFact('Times', 'As the phone showed them when the chat was exported. The export gives no time zone.'),
   ];
 }
 
@@ -61,7 +61,7 @@ const VERIFICATION_FACTS = [
   createFact(
     'How to check',
     'Unzip the original export and run one of these commands with the chat file in place of FILE. If the result equals ' +
-      'the SHA-256 above, it is the file that this document was made from. The SHA-256 does not cover attachments',
+      'the SHA-256 above, it is the file that this document was made from. The SHA-256 does not cover attachments.',
   ),
   createCodeFact('Windows', 'certutil -hashfile FILE SHA256'),
   createCodeFact('macOS', 'shasum -a 256 FILE'),
@@ -79,7 +79,7 @@ function listSelectionFacts(context: DocumentContext, { messages }: RecordConten
     createFact('Messages', `${formatNumber(messages.length)} of ${formatNumber(chat.messages.length)} included`),
     createFact(
       'Numbering',
-      'Each message has its number in the whole chat. Messages left out are marked with their count',
+      'Each message has its number in the whole chat. Messages left out are marked with their count.',
     ),
     createFact('People', describePeople(context) ?? 'Everyone'),
     createFact('Dates', describeDates(options) ?? 'All dates'),
@@ -91,10 +91,10 @@ function listSelectionFacts(context: DocumentContext, { messages }: RecordConten
 
 function describeHiddenNumbers({ options }: DocumentContext, { visibleNumberCount }: RecordContent): string {
   if (!options.hideNumbers) return 'Not hidden';
-  const rule = `Numbers of seven or more digits, other than dates, are replaced by ${HIDDEN_TEXT} or by their owner’s label`;
+  const rule = `Numbers of seven or more digits, other than dates, are replaced by ${HIDDEN_TEXT} or by their owner’s label.`;
   return visibleNumberCount === 0
     ? rule
-    : `${rule}. ${formatCount(visibleNumberCount, 'number')} left visible by choice`;
+    : `${rule} ${formatCount(visibleNumberCount, 'number')} left visible by choice.`;
 }
 
 function listRenameFacts(context: DocumentContext, title: string): RecordFact[] {

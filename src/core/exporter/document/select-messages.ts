@@ -1,5 +1,5 @@
 import type { Chat, Message } from '../../chat/model';
-import type { ErrorCode } from '../../errors/app-error';
+import { AppError, type ErrorCode } from '../../errors/app-error';
 import type { ExportOptions } from '../export-options';
 import { createSystemLineFilter } from './system-line-filter';
 
@@ -37,4 +37,11 @@ export function getSelectionError(
   if (from !== null && to !== null && from > to) return 'dateRangeReversed';
   if (participantIds?.length === 0) return 'noParticipantSelected';
   return selectedCount === 0 ? 'noMessageSelected' : null;
+}
+
+export function throwIfSelectionInvalid(options: FilterOptions, selectedCount: number): void {
+  const errorCode = getSelectionError(options, selectedCount);
+  if (errorCode === null) return;
+  const { from, to } = options;
+  throw new AppError(errorCode, `options with from ${from} and to ${to} select ${selectedCount} messages`);
 }

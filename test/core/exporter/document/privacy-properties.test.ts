@@ -58,6 +58,27 @@ describe('with hidden numbers', () => {
     await fc.assert(property, SETTINGS);
   });
 
+  it('no digit of a number survives beside a date', async () => {
+    // Groups of three or five digits cannot form a date of their own.
+    const group = fc.oneof(fc.stringMatching(/^\d{3}$/), fc.stringMatching(/^\d{5}$/));
+    const separator = fc.constantFrom('', ' ', '-', '.', '/', ' - ', '\u200b');
+    const number = fc.tuple(group, separator, group, separator, group).map((parts) => parts.join(''));
+    const date = fc.constantFrom('15/03/2024', '1.3.2024', '2024-03-15', '03-15-2024');
+    const property = fc.asyncProperty(
+      number,
+      separator,
+      date,
+      fc.boolean(),
+      async (digits, gap, dateText, isDateFirst) => {
+        const body = (isDateFirst ? [dateText, digits] : [digits, dateText]).join(gap);
+        const [redactedText = ''] = listTexts(await buildDocument(buildChat([{ body }]), { hideNumbers: true }));
+
+        expect(redactedText.replace(dateText, '')).not.toMatch(/\d/);
+      },
+    );
+    await fc.assert(property, SETTINGS);
+  });
+
   it('spans stay in range and nested, and no link has a hidden part', async () => {
     const areCrossing = (first: TextSpan, second: TextSpan) =>
       first.start < second.start && second.start < first.end && first.end < second.end;

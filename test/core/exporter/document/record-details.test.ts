@@ -1,6 +1,16 @@
+import { createHash } from 'node:crypto';
+
+import { createImportSource } from '../../../../dev/node/source-reader';
+import { formatTranscript } from '../../../../dev/samples/format-transcript';
+import { generateChat } from '../../../../dev/samples/generate-chat';
+import { SAMPLE_CONTAINERS } from '../../../../dev/samples/model';
+import { writeSampleExport } from '../../../../dev/samples/write-sample-export';
 import type { ExportDocument } from '../../../../src/core/exporter/document/model';
+import { importChat } from '../../../../src/core/importer/import-chat';
+import { createSilentTask } from '../../../../src/core/tasks/task';
 import { buildChat } from '../../../support/build-chat';
 import { buildDocument, buildMedia } from '../../../support/build-document';
+import { createTemporaryServices } from '../../../support/temporary-services';
 
 const RECORD = { includeProvenance: true };
 
@@ -104,4 +114,26 @@ it('lists the attachments of the included messages in file order', async () => {
     { messageNumber: 3, name: 'Media', bytes: null },
     { messageNumber: 4, name: '••• •••.vcf', bytes: 120 },
   ]);
+});
+
+describe('the SHA-256', () => {
+  const services = createTemporaryServices();
+  afterAll(() => services.dispose());
+
+  it.each(SAMPLE_CONTAINERS)('is that of the transcript in a %s', async (container) => {
+    const sampleOptions = { container, messageCount: 10, media: 'none' } as const;
+    const inputPath = await writeSampleExport(sampleOptions, services.root.resolvePath(`cache/${container}`));
+    const request = {
+      source: createImportSource(inputPath),
+      id: container,
+      locale: 'en-GB',
+      importedAt: '2024-04-01T12:00:00.000Z',
+    };
+    const { chat, chatImport } = await importChat(services, request, createSilentTask());
+
+    const expectedHash = createHash('sha256')
+      .update(formatTranscript(generateChat(sampleOptions)))
+      .digest('hex');
+    expect(listFactValues(await buildDocument(chat, RECORD, chatImport), 'SHA-256')).toEqual([expectedHash]);
+  });
 });
