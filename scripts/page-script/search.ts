@@ -1,5 +1,5 @@
+import { foldQuery } from '../../src/core/chat/search-folding';
 import { getElement } from './elements';
-import { foldText } from './fold-text';
 import { getFoldedText, markMatches, removeMarks } from './message-text';
 import { scrollToElement } from './scrolling';
 
@@ -10,6 +10,7 @@ const MARKED_MATCH_RADIUS = 30;
 const container = getElement('search', HTMLDivElement);
 const input = getElement('search-input', HTMLInputElement);
 const status = getElement('search-status', HTMLOutputElement);
+const clearButton = getElement('clear-search', HTMLButtonElement);
 const previousButton = getElement('previous-match', HTMLButtonElement);
 const nextButton = getElement('next-match', HTMLButtonElement);
 
@@ -48,7 +49,7 @@ function stepMatch(step: number): void {
 
 /** Returns false when the query has not changed. */
 function updateMatches(): boolean {
-  const query = foldText(input.value.trim());
+  const query = foldQuery(input.value);
   if (query === foldedQuery) return false;
   foldedQuery = query;
   matches = query ? [...document.querySelectorAll('.message')].filter(containsQuery) : [];
@@ -65,6 +66,10 @@ export function enableSearch(): void {
   });
   input.addEventListener('keydown', ({ key, shiftKey, isComposing }) => {
     if (key === 'Enter' && !isComposing && !updateMatches()) stepMatch(shiftKey ? -1 : 1);
+  });
+  clearButton.addEventListener('click', () => {
+    input.value = '';
+    updateMatches();
   });
   previousButton.addEventListener('click', () => stepMatch(-1));
   nextButton.addEventListener('click', () => stepMatch(1));

@@ -53,7 +53,7 @@ test('clearing the search restores the messages', async ({ page, openChat }) => 
   await searchFor(page, 'e');
   await expect(getSearchStatus(page)).toHaveText('1 of 900');
 
-  await searchFor(page, '');
+  await page.getByRole('button', { name: 'Clear search' }).click();
 
   await expect(page.locator('mark')).toHaveCount(0);
   expect(await page.locator('main').innerHTML()).toBe(originalMarkup);

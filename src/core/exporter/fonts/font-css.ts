@@ -7,16 +7,21 @@ import type { FontFace, Typeface } from './model';
 
 const SYSTEM_FAMILIES: Record<Typeface, string> = { sans: 'system-ui, sans-serif', serif: 'serif', mono: 'monospace' };
 
-function renderFontFace(family: string, ranges: string, face: FontFace, base64: string): string {
-  // Without `tech()`, an engine that lacks COLRv1 would draw blank emoji in place of the system's.
-  const source =
-    family === EMOJI_FAMILY
-      ? `url(data:font/woff;base64,${base64}) format(woff) tech(color-COLRv1)`
-      : `url(data:font/woff2;base64,${base64})`;
+/**
+ * The emoji font has only COLRv1 glyphs, and an engine that cannot draw them shows blanks in place of the system's emoji.
+ * `tech()` excludes old engines. WebKit claims COLRv1 but draws only SVG glyphs, so `@supports` excludes it.
+ */
+function renderEmojiFace(descriptors: string, base64: string): string {
+  const source = `url(data:font/woff;base64,${base64}) format(woff) tech(color-COLRv1)`;
   // A declared weight range stops the browser from emboldening emoji.
-  const weight = family === EMOJI_FAMILY ? '400 900' : face.weight;
-  return `@font-face { font-family: '${family}'; font-weight: ${weight}; font-style: ${face.isItalic ? 'italic' : 'normal'};
-src: ${source}; unicode-range: U+${ranges.replaceAll(',', ',U+')}; }\n`;
+  return `@supports not font-tech(color-SVG) { @font-face { ${descriptors} font-weight: 400 900; src: ${source}; } }\n`;
+}
+
+function renderFontFace(family: string, ranges: string, { weight, isItalic }: FontFace, base64: string): string {
+  const descriptors = `font-family: '${family}'; unicode-range: U+${ranges.replaceAll(',', ',U+')};`;
+  if (family === EMOJI_FAMILY) return renderEmojiFace(descriptors, base64);
+  const style = `font-weight: ${weight}; font-style: ${isItalic ? 'italic' : 'normal'};`;
+  return `@font-face { ${descriptors} ${style} src: url(data:font/woff2;base64,${base64}); }\n`;
 }
 
 function renderFontStack({ selector, faces }: FontCollector, typeface: Typeface): string {

@@ -15,7 +15,7 @@ export function renderToolbar(title: string): SafeHtml {
   return html`<header class="toolbar">
 <a class="toolbar-title" href="#top" dir="auto">${title}</a>
 <div class="search" id="search" role="search" hidden>
-<label>${renderIcon('search')}<input id="search-input" type="search" dir="auto" placeholder="Search" aria-label="Search the chat" autocomplete="off"></label>
+<label>${renderIcon('search')}<input id="search-input" type="search" dir="auto" placeholder="Search" aria-label="Search the chat" autocomplete="off">${renderButton('clear-search', 'Clear search', 'close')}</label>
 <output id="search-status"></output>
 ${renderButton('previous-match', 'Previous match', 'up')}${renderButton('next-match', 'Next match', 'down')}
 </div>

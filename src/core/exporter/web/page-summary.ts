@@ -17,7 +17,7 @@ function renderSenders(senders: readonly DocumentSender[]): SafeHtml {
     .slice(0, MAX_LISTED_SENDER_COUNT)
     .map(
       ({ name, colorIndex, messageCount }) =>
-        html`<li class="c${colorIndex}"><bdi>${name}</bdi> <small>${formatNumber(messageCount)}</small></li>`,
+        html`<li class="c${colorIndex}"><bdi>${name}</bdi> <small>(${formatNumber(messageCount)})</small></li>`,
     );
   const unlistedCount = senders.length - items.length;
   const remainder = unlistedCount > 0 && html`<li><small>and ${formatNumber(unlistedCount)} more</small></li>`;

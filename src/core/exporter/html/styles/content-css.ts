@@ -52,6 +52,7 @@ code { font-family: var(--font-mono); font-size: .92em; }
 .placeholder .icon { width: 1.3em; height: 1.3em; color: inherit; }
 
 .poll { width: 17em; max-width: 100%; }
+.poll[dir=rtl] { margin-left: auto; }
 .poll li { display: flex; flex-wrap: wrap; align-items: baseline; column-gap: .8em; margin: .4em 0; }
 .poll li > span { flex: 1; unicode-bidi: isolate; }
 .bar { width: 100%; height: .35em; margin-top: .2em; border-radius: .2em; background: var(--border); }

@@ -1,7 +1,7 @@
 import { LIGHT_PALETTE } from '../../html/styles/palette';
 import { CHAT_BUBBLE_CSS, renderFilledOwnBubbleCss, type Look } from './look';
 
-/** Grey and blue bubbles with tails on white, and names above them. */
+/** Grey and blue bubbles with tails on white. Names sit above them, except in print, where a page break could separate the two. */
 export const IOS_LOOK: Look = {
   arrangement: 'bubbles',
   typeface: 'sans',
@@ -20,7 +20,7 @@ export const IOS_LOOK: Look = {
   --background: #fff; --surface: #f7f7f9; --field: #e9e9eb; --field-radius: 2rem; --page-width: 44rem;
   --gutter: 1rem; --bubble-gap: 2px; --bubble-padding: .45em .85em;
 }
-body { font-size: 1rem; line-height: 1.32; letter-spacing: -.011em; }
+body { font-size: 1rem; line-height: 1.32; }
 .toolbar { background: rgb(247 247 249 / .9); -webkit-backdrop-filter: blur(20px); backdrop-filter: blur(20px); }
 .summary, h1 { text-align: center; }
 .people [class]::before { content: none; }
@@ -36,16 +36,10 @@ body { font-size: 1rem; line-height: 1.32; letter-spacing: -.011em; }
 .bubble { --fill: var(--bubble); border-radius: 1.15em; background: var(--fill); }
 .own { --fill: var(--own-bubble); }
 ${renderFilledOwnBubbleCss('#0853B3')}
-.bubble:not(.continued) { margin-top: 1.75em; }
-.bubble > .sender {
-  position: absolute; bottom: calc(100% + .15em); left: 1.1em; max-width: min(80vw, 34rem); overflow: hidden;
-  color: #616166; font-size: .75em; font-weight: 400; text-overflow: ellipsis; white-space: nowrap;
-}
-.own > .sender { left: auto; right: 1.1em; }
 ${CHAT_BUBBLE_CSS}
 .meta { font-size: .68em; }
 .bubble:has(.photo) { padding: 0 0 .4em; --photo-radius: 1.15em 1.15em 0 0; }
-.bubble:has(.photo) > .sender { padding: 0; }
+.bubble:has(.photo) > .sender { padding: .5em 1em; }
 .bubble:has(.photo) > .text { padding-inline: .85em; }
 .bubble:has(.photo) > .forwarded { padding: .5em 1em; }
 .bubble:has(.photo) > .quote { margin: .5em; }
@@ -56,5 +50,18 @@ ${CHAT_BUBBLE_CSS}
   clip-path: path('M6 0C6 9 5 14 0 18C7 18 12 16 15 13L12 8Z');
 }
 .own::after { left: auto; right: -6px; transform: scaleX(-1); }
-.bubble:has(+ .continued)::after, .day-start:has(+ .continued) .bubble::after { content: none; }`,
+.bubble:has(+ .continued)::after, .day-start:has(+ .continued) .bubble::after { content: none; }
+
+@media screen {
+  .bubble:not(.continued) { margin-top: 1.75em; }
+  main .bubble.message > .sender {
+    position: absolute; bottom: calc(100% + .15em); left: 1.1em; max-width: min(80vw, 34rem); padding: 0; overflow: hidden;
+    color: #616166; font-size: .75em; font-weight: 400; text-overflow: ellipsis; white-space: nowrap;
+  }
+  main .own.message > .sender { left: auto; right: 1.1em; }
+}
+@media print {
+  .bubble:not(.continued) { margin-top: .6em; }
+  .bubble:has(.photo) { --photo-radius: 0; }
+}`,
 };

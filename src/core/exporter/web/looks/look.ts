@@ -22,7 +22,9 @@ export const CHAT_BUBBLE_CSS = `
   padding-inline: .25em; border-color: transparent; background: none; box-shadow: none;
 }
 .own.message:has(.sticker), .own:has(.sticker) .quote { --sender: var(--accent); }
-body:not(.has-record-details) .voice:has(audio) + .text .meta { margin-top: -1.55em; }`;
+@media screen {
+  body:not(.has-record-details) .voice:has(audio) + .text > .meta { margin-top: -1.55em; }
+}`;
 
 /** For looks whose own bubbles have a saturated fill. `panel` is a darker shade of that fill. */
 export function renderFilledOwnBubbleCss(panel: string): string {

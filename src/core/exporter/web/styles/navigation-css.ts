@@ -25,6 +25,8 @@ export const NAVIGATION_CSS = `
   width: 100%; height: 100%; border: 0; outline: 0; appearance: none; background: none;
   color: var(--text); font: inherit; font-size: 1rem;
 }
+.search ::-webkit-search-cancel-button { display: none; }
+.search label button { margin: 0 -.7rem 0 -.4rem; color: inherit; font-size: .9rem; }
 .search ::placeholder { color: var(--muted); }
 .search output { color: var(--muted); font-size: .8125rem; white-space: nowrap; }
 .search.has-query output { margin: 0 .25rem 0 .75rem; }
@@ -35,7 +37,8 @@ export const NAVIGATION_CSS = `
 .months-backdrop { position: absolute; inset: 0; background: rgb(0 0 0 / .5); }
 .months-panel {
   position: absolute; inset: auto 0 0; max-width: 30rem; max-height: 75%; margin: 0 auto; padding: 0 .75rem 1.5rem;
-  overflow-y: auto; overscroll-behavior: contain; border-radius: 1.25rem 1.25rem 0 0; background: var(--surface);
+  overflow-y: auto; overscroll-behavior: contain; border-top: 1px solid var(--border);
+  border-radius: 1.25rem 1.25rem 0 0; background: var(--surface);
 }
 .months h2 {
   position: sticky; top: 0; display: flex; align-items: center; justify-content: space-between;
@@ -49,7 +52,7 @@ export const NAVIGATION_CSS = `
 .months .record-link a { color: var(--accent); font-weight: 600; }
 
 @media (hover: hover) {
-  .icon-button:not(:disabled):hover, .months li a:hover { background: var(--field, var(--background)); }
+  .icon-button:not(:disabled, #clear-search):hover, .months li a:hover { background: var(--field, var(--background)); }
 }
 @media (max-width: 40rem) {
   .search:is(:focus-within, .has-query) { flex: 1; }
@@ -63,7 +66,7 @@ export const NAVIGATION_CSS = `
   .toolbar { padding: 0 1rem 0 1.5rem; }
   .months { display: block; width: var(--sidebar-width); }
   .months-button, .months-backdrop, .months h2 a { display: none; }
-  .months-panel { inset: 0; max-height: none; border-right: 1px solid var(--border); border-radius: 0; }
+  .months-panel { inset: 0; max-height: none; border-top: 0; border-right: 1px solid var(--border); border-radius: 0; }
   .months h2 { color: var(--muted); font-size: .8125rem; }
   .months li a { min-height: 2.25rem; font-size: .875rem; }
 }

@@ -24,6 +24,7 @@ mark { border-radius: .15em; background: ${colors.highlight}; color: ${colors.on
 
 .summary { padding: 2rem 1.25rem 1.25rem; }
 h1 { font-size: clamp(1.75rem, 1.3rem + 2vw, 2.5rem); line-height: 1.15; letter-spacing: -.02em; text-align: left; }
+h1:dir(rtl) { letter-spacing: 0; }
 .period { margin-top: .4rem; color: var(--muted); }
 .totals { display: flex; flex-wrap: wrap; gap: .5rem 2.25rem; margin-top: 1.25rem; color: var(--muted); font-size: .875rem; }
 .totals b { display: block; color: var(--text); font-size: 1.5rem; line-height: 1.2; }
@@ -52,7 +53,7 @@ footer { padding: 2.5rem 1rem; color: var(--muted); font-size: .8125rem; text-al
 }
 @media print {
   @page { margin: 16mm; }
-  body { background: none !important; font-size: 10.5pt; }
+  body { background: none !important; font-size: 10.5pt !important; }
   section { content-visibility: visible; }
   .toolbar, .months, .photo-controls, audio { display: none !important; }
   .page { max-width: none; }
