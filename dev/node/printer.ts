@@ -1,4 +1,4 @@
-import type { Browser } from 'playwright-core';
+import type { Browser, Page } from 'playwright-core';
 
 import type { Printer } from '../../src/services/rendering';
 import { findChromiumPath } from './chromium';
@@ -6,38 +6,51 @@ import type { StorageRoot } from './storage-root';
 
 const POINTS_PER_INCH = 72;
 
+/** Chromium would otherwise lay the document out for the screen before and after printing it. */
+const SKIP_SCREEN_LAYOUT = '<style media="screen">:root { display: none; }</style>';
+
 export interface NodePrinter extends Printer {
   close(): Promise<void>;
 }
 
-async function launchBrowser(): Promise<Browser> {
+interface Session {
+  browser: Browser;
+  /** Opening a page costs more than printing a chunk, so pages are reused. */
+  idlePages: Page[];
+}
+
+async function startSession(): Promise<Session> {
   const { chromium } = await import('playwright-core');
-  return chromium.launch({ executablePath: findChromiumPath() });
+  return { browser: await chromium.launch({ executablePath: findChromiumPath() }), idlePages: [] };
 }
 
 /** Prints with Chromium, which starts at the first call. JavaScript is off, as in expo-print on Android. */
 export function createNodePrinter(root: StorageRoot): NodePrinter {
-  let browserPromise: Promise<Browser> | null = null;
+  let sessionPromise: Promise<Session> | null = null;
 
   return {
     async printToFile({ html, widthPt, heightPt }, outputPath) {
-      browserPromise ??= launchBrowser();
-      const page = await (await browserPromise).newPage({ javaScriptEnabled: false, offline: true });
+      const { browser, idlePages } = await (sessionPromise ??= startSession());
+      const page = idlePages.pop() ?? (await browser.newPage({ javaScriptEnabled: false, offline: true }));
       try {
-        await page.setContent(html, { timeout: 0 });
+        await page.setContent(html + SKIP_SCREEN_LAYOUT, { timeout: 0 });
         await page.pdf({
           path: await root.prepareOutputPath(outputPath),
           width: `${widthPt / POINTS_PER_INCH}in`,
           height: `${heightPt / POINTS_PER_INCH}in`,
         });
-      } finally {
+        // Without a collection the renderer keeps the documents of many earlier prints.
+        await page.requestGC();
+        idlePages.push(page);
+      } catch (error) {
         await page.close();
+        throw error;
       }
     },
     async close() {
-      const browser = await browserPromise?.catch(() => null);
-      browserPromise = null;
-      await browser?.close();
+      const session = await sessionPromise?.catch(() => null);
+      sessionPromise = null;
+      await session?.browser.close();
     },
   };
 }

@@ -5,15 +5,17 @@ import type { ExportDocument } from '../document/model';
 import type { ExportProgress } from '../export-progress';
 import { convertToGrayscale } from './assembly/grayscale';
 import { ObjectWriter } from './assembly/object-writer';
-import { parsePrintedPdf } from './assembly/parse-printed-pdf';
+import { parsePrintedPdf, type PrintedPage } from './assembly/parse-printed-pdf';
 import { PdfAssembler } from './assembly/pdf-assembler';
+import type { ChunkSource } from './chunks/chunk';
+import { createFrontMatterChunk } from './chunks/front-matter-chunk';
 import { MessageChunks } from './chunks/message-chunks';
 import { createRecordChunks } from './chunks/record-chunks';
-import { createPdfProgress } from './pdf-progress';
+import type { Size } from './page-geometry';
+import { createPdfProgress, type PdfProgress } from './pdf-progress';
 import { createPrintContext, type PrintContext } from './print-context';
-import { printChunks, type ChunkPipeline } from './printing/print-chunks';
+import { printChunks } from './printing/print-chunks';
 import { printToBytes } from './printing/print-queue';
-import { renderFrontMatter } from './templates/front-matter';
 
 export type PdfServices = Pick<CoreServices, 'files' | 'printer' | 'images' | 'fonts'>;
 
@@ -29,6 +31,19 @@ function createAssembler(file: FileWriter, { exportDocument, geometry, palette, 
   });
 }
 
+function createChunkSource(services: PdfServices, context: PrintContext, progress: PdfProgress): ChunkSource {
+  const messages = new MessageChunks(services, context, progress.addEmbeddedMedia);
+  const record = createRecordChunks(services.fonts, context);
+  let readCount = 0;
+  return {
+    async readChunk() {
+      readCount += 1;
+      if (readCount === 1) return createFrontMatterChunk(services.fonts, context);
+      return (await messages.readChunk()) ?? record.readChunk();
+    },
+  };
+}
+
 /** The caller deletes `outputPath` when this rejects. */
 export async function writePdf(
   services: PdfServices,
@@ -38,23 +53,22 @@ export async function writePdf(
 ): Promise<{ pageCount: number }> {
   const context = createPrintContext(exportDocument, task.signal);
   const progress = createPdfProgress(exportDocument, task);
+
+  async function printPages(html: string, { widthPt, heightPt }: Size): Promise<PrintedPage[]> {
+    const bytes = await printToBytes(services, { html, widthPt, heightPt }, `${outputPath}.chunk`, task.signal);
+    const pages = await parsePrintedPdf(bytes);
+    if (exportDocument.options.mono) await convertToGrayscale(pages[0].dictionary.context, task.signal);
+    return pages;
+  }
+
   const file = await services.files.openWriter(outputPath);
   try {
     const assembler = createAssembler(file, context);
-    const pipeline: ChunkPipeline = {
-      async printPages(html, { widthPt, heightPt }) {
-        const bytes = await printToBytes(services, { html, widthPt, heightPt }, `${outputPath}.chunk`, task.signal);
-        const pages = await parsePrintedPdf(bytes);
-        if (exportDocument.options.mono) await convertToGrayscale(pages[0].dictionary.context, task.signal);
-        return pages;
-      },
+    await printChunks(createChunkSource(services, context, progress), {
+      printPages,
       assembleChunk: (chunk) => assembler.addChunk(chunk),
       onPrinted: progress.addPrintedItems,
-    };
-    const frontMatter = await renderFrontMatter(services.fonts, context);
-    await assembler.addFrontMatter(await pipeline.printPages(frontMatter, context.geometry.body));
-    await printChunks(new MessageChunks(services, context, progress.addEmbeddedMedia), pipeline);
-    await printChunks(createRecordChunks(services.fonts, context), pipeline);
+    });
     const pageCount = await assembler.finish();
     progress.complete();
     return { pageCount };

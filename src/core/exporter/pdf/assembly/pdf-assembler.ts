@@ -1,10 +1,11 @@
 import type { TextDirection } from '../../../chat/model';
+import { AppError } from '../../../errors/app-error';
 import type { Palette } from '../../html/styles/palette';
 import type { Frame, PageGeometry } from '../page-geometry';
 import { FormCopier } from './form-copier';
 import type { ObjectWriter } from './object-writer';
 import { createPeriodBookmarks, writeOutline, type Bookmark } from './outline';
-import { PageFlow, type Placement, type Position, type Section } from './page-flow';
+import { PageFlow, type Placement, type Section } from './page-flow';
 import { writePageTree } from './page-tree';
 import type { PrintedPage } from './parse-printed-pdf';
 import { formatTextString } from './pdf-syntax';
@@ -17,7 +18,7 @@ export interface AssemblyOptions {
   hasDaysInFooter: boolean;
 }
 
-export type SectionName = 'messages' | 'record';
+export type SectionName = 'frontMatter' | 'messages' | 'record';
 
 export interface PrintedChunk {
   sectionName: SectionName;
@@ -28,11 +29,11 @@ export interface PrintedChunk {
   bookmarkTitle: string | null;
 }
 
-/** Streams printed pages into one PDF. Call `addFrontMatter`, then `addChunk` in reading order, then `finish`. */
+/** Streams printed pages into one PDF. Call `addChunk` in reading order, from the front matter on, then `finish`. */
 export class PdfAssembler {
   private readonly flow = new PageFlow();
-  private readonly bookmarks: Record<'cover' | SectionName, Bookmark[]> = { cover: [], messages: [], record: [] };
-  private readonly sections: Record<'cover' | SectionName, Section>;
+  private readonly bookmarks: Record<SectionName, Bookmark[]> = { frontMatter: [], messages: [], record: [] };
+  private readonly sections: Record<SectionName, Section>;
   private readonly writer: ObjectWriter;
   private readonly options: AssemblyOptions;
 
@@ -45,38 +46,20 @@ export class PdfAssembler {
       hasDaysInFooter: false,
     };
     const messages = { ...fullWidth, frames: geometry.columns, hasDaysInFooter };
-    this.sections = { cover: fullWidth, messages, record: { ...fullWidth } };
+    this.sections = { frontMatter: fullWidth, messages, record: { ...fullWidth } };
     this.writer = writer;
     this.options = options;
   }
 
-  /** `pages` holds the footer title, the table header if the layout has one, and then the cover if there is one. */
-  async addFrontMatter(pages: readonly PrintedPage[]): Promise<void> {
-    const { footer, tableHeader } = this.options.geometry;
-    const { messages, record } = this.sections;
-    const copier = new FormCopier(this.writer);
-    const remainingPages = [...pages];
-
-    async function cropNextPage(frame: Frame): Promise<Placement> {
-      const page = remainingPages.shift();
-      if (!page) throw new Error(`the front matter has only ${pages.length} pages`);
-      return { form: await copier.copyPage(page, 0, frame.heightPt), frame };
-    }
-
-    messages.footerTitle = record.footerTitle = await cropNextPage(footer);
-    if (tableHeader) messages.tableHeader = await cropNextPage(tableHeader);
-    const [start] = await this.placePages(copier, this.sections.cover, remainingPages, 0);
-    if (start) this.bookmarks.cover.push({ title: 'Cover', ...start });
-  }
-
   async addChunk({ sectionName, pages, startOffsetPt, bookmarkTitle }: PrintedChunk): Promise<void> {
-    const [start] = await this.placePages(
-      new FormCopier(this.writer),
-      this.sections[sectionName],
-      pages,
-      startOffsetPt,
-    );
-    if (start && bookmarkTitle) this.bookmarks[sectionName].push({ title: bookmarkTitle, ...start });
+    const copier = new FormCopier(this.writer);
+    const flowPages = sectionName === 'frontMatter' ? await this.takeRepeatedElements(copier, pages) : pages;
+    for (const [index, page] of flowPages.entries()) {
+      const offsetPt = index === 0 ? startOffsetPt : 0;
+      const form = await copier.copyPage(page, offsetPt, page.mediaBox.height);
+      const position = this.flow.place(this.sections[sectionName], form, page.links, offsetPt);
+      if (index === 0 && bookmarkTitle) this.bookmarks[sectionName].push({ title: bookmarkTitle, ...position });
+    }
   }
 
   /** Returns the page count. */
@@ -91,19 +74,26 @@ export class PdfAssembler {
     return pages.length;
   }
 
-  private async placePages(copier: FormCopier, section: Section, pages: readonly PrintedPage[], startOffsetPt: number) {
-    const positions: Position[] = [];
-    for (const page of pages) {
-      const offsetPt = positions.length === 0 ? startOffsetPt : 0;
-      const form = await copier.copyPage(page, offsetPt, page.mediaBox.height);
-      positions.push(this.flow.place(section, form, page.links, offsetPt));
+  /** Crops the footer title and the table header from the first pages, and returns the rest: the cover, if any. */
+  private async takeRepeatedElements(copier: FormCopier, pages: readonly PrintedPage[]): Promise<PrintedPage[]> {
+    const { footer, tableHeader } = this.options.geometry;
+    const { messages, record } = this.sections;
+    const remainingPages = [...pages];
+
+    async function cropNextPage(frame: Frame): Promise<Placement> {
+      const page = remainingPages.shift();
+      if (!page) throw new AppError('printFailed', `the front matter has only ${pages.length} pages`);
+      return { form: await copier.copyPage(page, 0, frame.heightPt), frame };
     }
-    return positions;
+
+    messages.footerTitle = record.footerTitle = await cropNextPage(footer);
+    if (tableHeader) messages.tableHeader = await cropNextPage(tableHeader);
+    return remainingPages;
   }
 
   private listBookmarks(): Bookmark[] {
-    const { cover, messages, record } = this.bookmarks;
+    const { frontMatter, messages, record } = this.bookmarks;
     const { dayStarts } = this.flow;
-    return [...cover, ...(dayStarts.length > 0 ? createPeriodBookmarks(dayStarts) : messages), ...record];
+    return [...frontMatter, ...(dayStarts.length > 0 ? createPeriodBookmarks(dayStarts) : messages), ...record];
   }
 }

@@ -20,7 +20,7 @@ async function waitForAll<Promises extends readonly unknown[] | []>(promises: Pr
 export async function printChunks(source: ChunkSource, pipeline: ChunkPipeline): Promise<void> {
   async function printChunk(chunk: Chunk, previous: PrintedChunk | null): Promise<PrintedChunk> {
     const { sectionName, bookmarkTitle } = chunk;
-    const startOffsetPt = previous ? getEndOffsetPt(previous.pages) : 0;
+    const startOffsetPt = previous?.sectionName === sectionName ? getEndOffsetPt(previous.pages) : 0;
     const pages = await pipeline.printPages(chunk.renderHtml(startOffsetPt), chunk.pageSize);
     pipeline.onPrinted(chunk.itemCount);
     return { sectionName, bookmarkTitle, startOffsetPt, pages };

@@ -15,6 +15,13 @@ const PAGINATION_CSS = `
 .record-title { font-family: var(--font-serif); font-size: 2.2em; }
 `;
 
+/** Chromium writes a circular corner as eight curves, a superellipse as two, and each dash of a border as a path. */
+const SMALL_OUTPUT_CSS = `
+.bubble, .tile { corner-shape: superellipse(1.1); }
+.placeholder { border: none; background: var(--panel); }
+.gap::before, .gap::after { border-top: .75pt solid var(--border); }
+`;
+
 const BUBBLES_CSS = `
 :root { --bubble-width: 76%; --photo-width: 220pt; --photo-height: 220pt; --sticker-size: 80pt; }
 `;
@@ -55,5 +62,5 @@ body { font-size: ${textSizePt * TEXT_SCALES[pdfLayout]}pt; }
 .row-header { height: ${geometry.tableHeader?.heightPt ?? 0}pt; padding-top: 0; white-space: nowrap; }
 `;
   const layoutCss = { bubbles: () => BUBBLES_CSS, twoColumn: () => TWO_COLUMN_CSS, table: renderTableCss };
-  return PAGINATION_CSS + sizeCss + layoutCss[pdfLayout](exportDocument);
+  return PAGINATION_CSS + SMALL_OUTPUT_CSS + sizeCss + layoutCss[pdfLayout](exportDocument);
 }

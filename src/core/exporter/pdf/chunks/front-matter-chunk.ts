@@ -5,8 +5,9 @@ import { html } from '../../html/safe-html';
 import { renderRowHeader } from '../../html/templates/row';
 import { FOOTER_TEXT_SIZE_PT } from '../page-geometry';
 import type { PrintContext } from '../print-context';
-import { addCoverText, COVER_CSS, renderCover } from './cover';
-import { renderPrintDocument } from './print-document';
+import { addCoverText, COVER_CSS, renderCover } from '../templates/cover';
+import { renderPrintDocument } from '../templates/print-document';
+import type { Chunk } from './chunk';
 
 /** The title's width leaves room for the centred dates of the page. */
 const FRONT_MATTER_CSS = `
@@ -18,7 +19,7 @@ body > * + * { break-before: page; }
 `;
 
 /** Renders one page each for the footer title, the table header and the cover, as far as the options need them. */
-export async function renderFrontMatter(fontAssets: FontAssets, context: PrintContext): Promise<string> {
+export async function createFrontMatterChunk(fontAssets: FontAssets, context: PrintContext): Promise<Chunk> {
   const { exportDocument, geometry } = context;
   const { title, options } = exportDocument;
   const fonts = new FontCollector(context.fontSelector, 'sans');
@@ -32,5 +33,11 @@ export async function renderFrontMatter(fontAssets: FontAssets, context: PrintCo
     options.cover && renderCover(exportDocument, geometry.body),
   ];
   const css = (await renderFontCss(fontAssets, fonts, context.signal)) + context.css + FRONT_MATTER_CSS + COVER_CSS;
-  return renderPrintDocument(css, geometry.body, html`${pages}`);
+  return {
+    sectionName: 'frontMatter',
+    pageSize: geometry.body,
+    bookmarkTitle: 'Cover',
+    itemCount: 0,
+    renderHtml: () => renderPrintDocument(css, geometry.body, html`${pages}`),
+  };
 }
