@@ -57,7 +57,7 @@ type OutlineItems = Awaited<ReturnType<PDFDocumentProxy['getOutline']>>;
 /** The largest difference between two channels of a pixel that still counts as grey. */
 const GREY_TOLERANCE = 3;
 
-async function usePdf<Result>(filePath: string, read: (pdf: PDFDocumentProxy) => Promise<Result>): Promise<Result> {
+async function openPdf<Result>(filePath: string, read: (pdf: PDFDocumentProxy) => Promise<Result>): Promise<Result> {
   const { getDocument } = await import('pdfjs-dist/legacy/build/pdf.mjs');
   const packageDirectory = path.dirname(require.resolve('pdfjs-dist/package.json'));
   const pdf = await getDocument({
@@ -111,7 +111,7 @@ async function readBookmarks(pdf: PDFDocumentProxy, outlineItems: OutlineItems |
 
 /** Reads a PDF with pdf.js. `filePath` is a path of the host. pdf.js is an ES module, so Jest cannot call this. */
 export function readPdf(filePath: string): Promise<PdfContents> {
-  return usePdf(filePath, async (pdf) => {
+  return openPdf(filePath, async (pdf) => {
     const pages: PdfPage[] = [];
     for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
       pages.push(await readPage(await pdf.getPage(pageNumber)));
@@ -127,7 +127,7 @@ export function readPdf(filePath: string): Promise<PdfContents> {
 
 /** Rasterises one page at `scale` pixels per point. `pageNumber` starts at 1. */
 export function renderPdfPage(filePath: string, pageNumber: number, scale = 1): Promise<PdfPixels> {
-  return usePdf(filePath, async (pdf) => {
+  return openPdf(filePath, async (pdf) => {
     const page = await pdf.getPage(pageNumber);
     const viewport = page.getViewport({ scale });
     const canvas = createCanvas(Math.ceil(viewport.width), Math.ceil(viewport.height));

@@ -1,10 +1,12 @@
-import type { CoreServices } from '../../../../services/core-services';
-import type { StoragePath } from '../../../../services/file-system';
+import type { FileSystem, StoragePath } from '../../../../services/file-system';
 import type { Printer, PrintRequest } from '../../../../services/rendering';
 import { AppError, toAppError } from '../../../errors/app-error';
 import { throwIfCancelled } from '../../../tasks/task';
 
-export type PrintServices = Pick<CoreServices, 'files' | 'printer'>;
+interface PrintServices {
+  files: Pick<FileSystem, 'getInfo' | 'readRange' | 'delete'>;
+  printer: Printer;
+}
 
 export const PRINT_TIMEOUT_MS = 120_000;
 

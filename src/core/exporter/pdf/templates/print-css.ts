@@ -1,9 +1,8 @@
 import type { ExportDocument } from '../../document/model';
-import type { PdfLayout } from '../../export-options';
 import type { PageGeometry } from '../page-geometry';
 
-/** The denser layouts set their text below the chosen size. */
-const TEXT_SCALES: Record<PdfLayout, number> = { bubbles: 1, twoColumn: 0.9, table: 0.9 };
+/** With this scale and tighter padding, two columns take half the pages of one. */
+const TWO_COLUMN_TEXT_SCALE = 0.9;
 
 const MAX_RECORD_TEXT_SIZE_PT = 12;
 
@@ -12,14 +11,20 @@ const PAGINATION_CSS = `
 .unbroken { break-inside: avoid; }
 .day { break-after: avoid; }
 .marker { display: block; height: 1px; margin-bottom: -1px; }
+`;
+
+/** At 8.5 pt the 64 digits of a SHA-256 fit on one line. */
+const TEXT_CSS = `
+.meta { font-size: max(.72em, 6pt); }
 .record-title { font-family: var(--font-serif); font-size: 2.2em; }
+.record code { font-size: min(.92em, 8.5pt); }
 `;
 
 /** Chromium writes a circular corner as eight curves, a superellipse as two, and each dash of a border as a path. */
 const SMALL_OUTPUT_CSS = `
 .bubble, .tile { corner-shape: superellipse(1.1); }
 .placeholder { border: none; background: var(--panel); }
-.gap::before, .gap::after { border-top: .75pt solid var(--border); }
+.gap::before, .gap::after { border-top: .75pt solid var(--muted); }
 `;
 
 const BUBBLES_CSS = `
@@ -46,10 +51,12 @@ function renderTableCss({ summary, recordDetails, hasSeconds, options, entries }
   return `
 :root {
   --number-width: ${Math.max(1.8, String(largestNumber).length * 0.66)}em;
-  --sender-width: min(${Math.max(3.8, longestNameLength * 0.62)}em, 18%);
+  --sender-width: min(${Math.max(3.8, longestNameLength * 0.62)}em, 12em, 18%);
   --date-width: min(${dateWidthEm + timeWidthEm}em, 28%);
-  --photo-width: 160pt; --photo-height: 120pt; --sticker-size: 48pt;
+  --photo-width: 160pt; --photo-height: 120pt; --sticker-size: 48pt; --row-padding: .28em 0;
 }
+body { line-height: 1.33; }
+.row > :not(.body), .row-header > .body { font-size: .84em; line-height: ${1.33 / 0.84}; }
 `;
 }
 
@@ -57,10 +64,10 @@ function renderTableCss({ summary, recordDetails, hasSeconds, options, entries }
 export function renderPrintCss(exportDocument: ExportDocument, geometry: PageGeometry): string {
   const { pdfLayout, textSizePt } = exportDocument.options;
   const sizeCss = `
-body { font-size: ${textSizePt * TEXT_SCALES[pdfLayout]}pt; }
+body { font-size: ${textSizePt * (pdfLayout === 'twoColumn' ? TWO_COLUMN_TEXT_SCALE : 1)}pt; }
 .record { font-size: ${Math.min(textSizePt * 0.9, MAX_RECORD_TEXT_SIZE_PT)}pt; line-height: 1.4; }
-.row-header { height: ${geometry.tableHeader?.heightPt ?? 0}pt; padding-top: 0; white-space: nowrap; }
+.row-header { height: ${geometry.tableHeader?.heightPt ?? 0}pt; align-items: flex-end; white-space: nowrap; }
 `;
   const layoutCss = { bubbles: () => BUBBLES_CSS, twoColumn: () => TWO_COLUMN_CSS, table: renderTableCss };
-  return PAGINATION_CSS + SMALL_OUTPUT_CSS + sizeCss + layoutCss[pdfLayout](exportDocument);
+  return PAGINATION_CSS + TEXT_CSS + SMALL_OUTPUT_CSS + sizeCss + layoutCss[pdfLayout](exportDocument);
 }
