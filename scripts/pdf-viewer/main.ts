@@ -10,6 +10,7 @@ import { openDocument } from './open-document';
 import { Zoom } from './zoom';
 
 const ZOOM_STEP_FACTOR = 1.5;
+const LEFT_MARGIN_FRACTION = 0.12;
 
 /** A page at a phone's width fits. For a larger one, pdf.js draws the visible part sharply on a second canvas. */
 const MAX_CANVAS_PIXELS = 3_000_000;
@@ -35,8 +36,9 @@ function addControls(zoom: Zoom): void {
   subscribeToCommands((command) => {
     if (command.type === 'goToPage') viewer.currentPageNumber = command.pageNumber;
     if (command.type === 'zoom') {
-      const center = { x: container.clientWidth / 2, y: container.clientHeight / 2 };
-      zoom.scaleBy(command.direction === 'in' ? ZOOM_STEP_FACTOR : 1 / ZOOM_STEP_FACTOR, center);
+      // The left margin stays in position, because messages start there.
+      const focus = { x: container.clientWidth * LEFT_MARGIN_FRACTION, y: container.clientHeight / 2 };
+      zoom.scaleBy(command.direction === 'in' ? ZOOM_STEP_FACTOR : 1 / ZOOM_STEP_FACTOR, focus);
     }
   });
 }

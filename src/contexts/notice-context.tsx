@@ -1,4 +1,5 @@
-import { useState, type PropsWithChildren } from 'react';
+import { useCallback, useState, type PropsWithChildren } from 'react';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 
 import { createRequiredContext } from './create-required-context';
@@ -16,14 +17,22 @@ export { useShowNotice };
 export function NoticeProvider({ children }: PropsWithChildren) {
   const [text, setText] = useState<string | null>(null);
 
+  const showNotice = useCallback((noticeText: string) => {
+    // The keyboard would cover the notice, and iOS has no live regions.
+    Keyboard.dismiss();
+    AccessibilityInfo.announceForAccessibility(noticeText);
+    setText(noticeText);
+  }, []);
+
   return (
-    <NoticeContext value={setText}>
+    <NoticeContext value={showNotice}>
       {children}
       {text !== null && (
         <Portal>
           <Snackbar
             key={text}
             visible
+            accessibilityLiveRegion="none"
             duration={NOTICE_DURATION_MS}
             onDismiss={() => setText(null)}
             style={SNACKBAR_STYLE}

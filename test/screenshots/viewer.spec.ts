@@ -8,8 +8,8 @@ import { seedExportFile } from '../support/seed-library';
 import { saveScreenshot } from './save-screenshot';
 
 test('Viewer with a PDF', async ({ page, storage }) => {
-  const { content, ...file } = await exportSample({ messageCount: 120 }, { format: 'pdf' });
-  await seedStorage(page, storage, (appStorage) => seedExportFile(appStorage, file, content));
+  const content = await exportSample({ messageCount: 120 }, 'pdf');
+  await seedStorage(page, storage, (appStorage) => seedExportFile(appStorage, { bytes: content.length }, content));
   await openApp(page, '/viewer/file-1');
   const pageButton = page.getByRole('button', { name: 'Go to page' });
   await pageButton.waitFor();
@@ -34,8 +34,10 @@ test('Viewer with a PDF', async ({ page, storage }) => {
 });
 
 test('Viewer with a web page', async ({ page, storage }) => {
-  const { content, ...file } = await exportSample({ messageCount: 120 }, { format: 'web' });
-  await seedStorage(page, storage, (appStorage) => seedExportFile(appStorage, { ...file, format: 'web' }, content));
+  const content = await exportSample({ messageCount: 120 }, 'web');
+  await seedStorage(page, storage, (appStorage) =>
+    seedExportFile(appStorage, { bytes: content.length, format: 'web' }, content),
+  );
   await openApp(page, '/viewer/file-1');
   await expect(page.frameLocator('iframe').getByRole('heading', { name: 'Lisbon trip' })).toBeVisible();
   await expect(page.getByText('Opening your file')).toBeHidden();

@@ -51,7 +51,7 @@ export function FileActionPrompt({ actions }: { actions: FileActions }) {
         </AppText>
         <View className="px-2">
           <ListRow icon="share-outline" label="Share" trailing={null} onPress={() => startAction('share', file)} />
-          <ListRow icon="pencil-outline" label="Rename" trailing={null} onPress={() => startAction('rename', file)} />
+          <ListRow icon="create-outline" label="Rename" trailing={null} onPress={() => startAction('rename', file)} />
           <ListRow
             icon="trash-outline"
             label="Delete"

@@ -5,30 +5,29 @@ import { FILE_EXTENSIONS, type ExportFile } from './export-file';
 /** At 4 UTF-8 bytes each, a name stays below the limit of 255 bytes. */
 const MAX_BASE_NAME_CODE_POINTS = 60;
 
-const UNSAFE_CHARACTERS = /[\p{Cc}\p{Cs}\u200E\u200F\u202A-\u202E\u2066-\u2069/\\:*?"<>|%#]/gu;
-const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)$/i;
+/** Controls, lone surrogates, invisible and direction characters, and what Windows or a URL reserves. */
+const UNSAFE_CHARACTERS = /[\p{Cc}\p{Cs}\u061C\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFFFE\uFFFF/\\:*?"<>|%#]/gu;
+const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d) *(\.|$)/i;
 
 export function getExportDirectory(id: string): StoragePath {
   return `${EXPORTS_DIRECTORY}/${id}`;
 }
 
-export function getFileName(path: StoragePath): string {
+function getFileName(path: StoragePath): string {
   return path.slice(path.lastIndexOf('/') + 1);
 }
 
 function toSafeBaseName(title: string): string {
-  const codePoints = [
-    ...title
-      .normalize('NFC')
-      .replace(UNSAFE_CHARACTERS, ' ')
-      .replace(/\s+/g, ' ')
-      .replace(/^[. ]+/, ''),
-  ];
-  const baseName = codePoints
+  const text = title
+    .normalize('NFC')
+    .replace(UNSAFE_CHARACTERS, ' ')
+    .replace(/\s+/g, ' ')
+    .replace(/^[. ]+/, '');
+  const name = text === '' || WINDOWS_DEVICE_NAME.test(text) ? `Chat ${text}` : text;
+  return [...name]
     .slice(0, MAX_BASE_NAME_CODE_POINTS)
     .join('')
     .replace(/[. ]+$/, '');
-  return baseName === '' || WINDOWS_DEVICE_NAME.test(baseName) ? `Chat ${baseName}`.trim() : baseName;
 }
 
 /** Returns a path whose file name is readable, valid on every system, and not used by another of `libraryFiles`. */

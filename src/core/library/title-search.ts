@@ -1,4 +1,4 @@
-const foldText = (text: string) => text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+import { foldText } from '../chat/search-folding';
 
 /**
  * Folds each title once, and returns a function that lists the items whose title contains every word of `query`, in

@@ -12,13 +12,13 @@ const STACK_FRAME_PATTERN = /^ +at (?:(?:async |new )?([\w$.<>]+) )?.*(?:bundle|
 const MAX_STACK_FRAME_COUNT = 30;
 
 function readStackFrames({ stack = '', message }: Error): string[] {
-  // The stack starts with the message, whose lines could imitate frames.
-  const messageIndex = stack.indexOf(message);
-  if (messageIndex === -1) return [];
-  return stack
-    .slice(messageIndex + message.length)
-    .split('\n', MAX_STACK_FRAME_COUNT + 1)
-    .slice(1)
+  // A stack starts with `<class>: <message>`, and the message's lines could imitate frames. When `message` was changed
+  // after the stack was captured, its end is unknown.
+  const messageAndFrames = stack.replace(/^\w*(?: \[\w+\])?(?:: )?/, '');
+  if (!messageAndFrames.startsWith(`${message}\n`)) return [];
+  return messageAndFrames
+    .slice(message.length + 1)
+    .split('\n', MAX_STACK_FRAME_COUNT)
     .map((line) => STACK_FRAME_PATTERN.exec(line))
     .filter((match) => match !== null)
     .map(([, functionName = 'anonymous', position]) => `${functionName}:${position}`);

@@ -1,6 +1,6 @@
 import type { CrashReporter, ReportedError, ReportedMetrics, ReportedOperation } from '../../services/crash-reporter';
 import type { Device } from '../../services/system';
-import { getErrorCode } from '../errors/app-error';
+import { AppError } from '../errors/app-error';
 import { describeError } from './describe-error';
 
 /** The only caller of `CrashReporter`. Its methods never throw and never wait for the vendor. */
@@ -32,7 +32,8 @@ export function createReporter(
 
   return {
     reportFailure(operation, error) {
-      if (getErrorCode(error) !== 'cancelled') void sendReport(describeError(error), operation, {});
+      if (error instanceof AppError && error.code === 'cancelled') return;
+      void sendReport(describeError(error), operation, {});
     },
     reportSuccess: (operation, metrics) => void sendReport(null, operation, metrics),
   };

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -11,13 +12,20 @@ const STEPS = [
   { title: 'Share it to Chatfolio', hint: 'Or save it and import it here' },
 ];
 
+/** In less height the artwork would push the steps out of view. */
+const MIN_HEIGHT_FOR_ARTWORK = 420;
+
 /** The button is outside the scroll view, so that it shows on a small phone too. */
 export function EmptyLibrary({ onImport }: { onImport(): void }) {
+  const [hasArtwork, setHasArtwork] = useState(true);
   return (
     <>
-      <ScrollView contentContainerClassName="grow justify-center gap-6 px-6 pb-2">
+      <ScrollView
+        onLayout={({ nativeEvent }) => setHasArtwork(nativeEvent.layout.height >= MIN_HEIGHT_FOR_ARTWORK)}
+        contentContainerClassName="grow justify-center gap-5 px-6 pb-2"
+      >
         <View className="items-center gap-2">
-          <EmptyLibraryArtwork />
+          {hasArtwork && <EmptyLibraryArtwork />}
           <AppText role="heading" variant="title" className="text-center">
             Keep a chat for good
           </AppText>

@@ -37,7 +37,7 @@ export function FileList({ files, header, emptyState, ...rowProps }: FileListPro
       ref={listRef}
       data={files}
       keyExtractor={(file) => file.id}
-      renderItem={({ item }) => <FileRow {...rowProps} file={item} onSwipeOpen={setOpenRow} />}
+      renderItem={({ item }) => <FileRow {...rowProps} file={item} onOpenRowChange={setOpenRow} />}
       ItemSeparatorComponent={RowDivider}
       ListHeaderComponent={
         <>
@@ -49,7 +49,7 @@ export function FileList({ files, header, emptyState, ...rowProps }: FileListPro
           )}
         </>
       }
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={<View className="pt-6">{emptyState}</View>}
       maintainVisibleContentPosition={POSITION_KEEPING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

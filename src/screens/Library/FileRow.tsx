@@ -14,7 +14,8 @@ export interface FileRowProps {
   nowMs: number;
   onOpen(file: ExportFile): void;
   onAction(action: FileAction, file: ExportFile): void;
-  onSwipeOpen(row: SwipeableMethods | null): void;
+  /** Receives the row that a swipe opens, or null to close the open row. */
+  onOpenRowChange(row: SwipeableMethods | null): void;
 }
 
 const SCREEN_READER_ACTIONS = [
@@ -23,7 +24,7 @@ const SCREEN_READER_ACTIONS = [
   { name: 'delete', label: 'Delete' },
 ] as const;
 
-export const FileRow = memo(function FileRow({ file, nowMs, onOpen, onAction, onSwipeOpen }: FileRowProps) {
+export const FileRow = memo(function FileRow({ file, nowMs, onOpen, onAction, onOpenRowChange }: FileRowProps) {
   const swipeableRef = useRef<SwipeableMethods>(null);
   const size = formatFileSize(file);
   const date = formatCreationDate(file, nowMs);
@@ -31,8 +32,13 @@ export const FileRow = memo(function FileRow({ file, nowMs, onOpen, onAction, on
   // The list recycles this row for other files.
   useEffect(() => swipeableRef.current?.reset(), [file.id]);
 
+  function openFile() {
+    onOpenRowChange(null);
+    onOpen(file);
+  }
+
   function startAction(action: FileAction) {
-    swipeableRef.current?.close();
+    onOpenRowChange(null);
     onAction(action, file);
   }
 
@@ -45,7 +51,7 @@ export const FileRow = memo(function FileRow({ file, nowMs, onOpen, onAction, on
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => onSwipeOpen(swipeableRef.current)}
+      onSwipeableOpenStartDrag={() => onOpenRowChange(swipeableRef.current)}
       renderRightActions={() => <SwipeActions onAction={startAction} />}
     >
       <Pressable
@@ -53,7 +59,7 @@ export const FileRow = memo(function FileRow({ file, nowMs, onOpen, onAction, on
         aria-label={`${file.title}, ${FORMAT_NAMES[file.format]}, ${size}, ${date}`}
         accessibilityActions={SCREEN_READER_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) => startScreenReaderAction(nativeEvent.actionName)}
-        onPress={() => onOpen(file)}
+        onPress={openFile}
         onLongPress={() => startAction('showMenu')}
         className="flex-row items-center gap-3 bg-background px-6 py-3 active:bg-card"
       >
@@ -63,7 +69,7 @@ export const FileRow = memo(function FileRow({ file, nowMs, onOpen, onAction, on
             <AppText variant="headline" numberOfLines={2} className="shrink">
               {file.title}
             </AppText>
-            <AppText variant="caption" tone="textMuted">
+            <AppText variant="caption" tone="textMuted" className="shrink-0">
               {date}
             </AppText>
           </View>

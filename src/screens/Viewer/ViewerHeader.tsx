@@ -21,7 +21,7 @@ export function ViewerHeader({ file, onAction }: { file: ExportFile; onAction(ac
           <AppText role="heading" variant="headline" numberOfLines={1} className="shrink">
             {file.title}
           </AppText>
-          <Icon name="pencil" size={14} color="textMuted" />
+          <Icon name="create-outline" size={16} color="textMuted" />
         </View>
         <AppText variant="caption" tone="textMuted" numberOfLines={1}>
           {FORMAT_NAMES[file.format]} · {formatBytes(file.bytes)}
