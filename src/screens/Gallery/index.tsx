@@ -7,7 +7,6 @@ import { IconButton } from '../../components/IconButton';
 import { useTheme } from '../../contexts/theme-context';
 import { getFormattedText } from '../../core/chat/formatted-text';
 import { formatNumber } from '../../core/format/quantities';
-import { useGoBack } from '../../hooks/use-go-back';
 import { useShareAttachment } from '../../hooks/use-share-attachment';
 import { GalleryBar } from './GalleryBar';
 import { PhotoPager } from './PhotoPager';
@@ -17,7 +16,6 @@ import { useGalleryViewModel } from './use-gallery-view-model';
 export function GalleryScreen() {
   const { pagerRef, photoIndexes, position, message, showPhoto, ...viewModel } = useGalleryViewModel();
   const { colors } = useTheme();
-  const goBack = useGoBack();
   const shareAttachment = useShareAttachment();
   const file = message?.media?.file;
 
@@ -30,12 +28,12 @@ export function GalleryScreen() {
         initialPosition={viewModel.initialPosition}
         onPositionChange={viewModel.setPosition}
         onTap={viewModel.toggleControls}
-        onDismiss={goBack}
+        onDismiss={viewModel.closeGallery}
       />
       {viewModel.areControlsVisible && (
         <GalleryBar edge="top">
           <View className="flex-row items-center gap-2">
-            <IconButton icon="close" label="Close" color="onAccent" size={26} onPress={goBack} />
+            <IconButton icon="close" label="Close" color="onAccent" size={26} onPress={viewModel.closeGallery} />
             <View className="flex-1">
               <AppText role="heading" variant="headline" tone="onAccent" numberOfLines={1} className="text-center">
                 {viewModel.senderName}

@@ -6,6 +6,7 @@ import { useLoadedChat } from '../../contexts/loaded-chat-context';
 import { getParticipantName } from '../../core/chat/chat-import';
 import type { Message } from '../../core/chat/model';
 import { formatShortDate, formatTime } from '../../core/format/dates';
+import { useGoBack } from '../../hooks/use-go-back';
 import { useAppSelector } from '../../store/hooks';
 
 /** The pager copies its data to the UI thread, so it gets indexes instead of messages. */
@@ -22,9 +23,17 @@ export function useGalleryViewModel() {
   const [position, setPosition] = useState(initialPosition);
   const [areControlsVisible, setAreControlsVisible] = useState(true);
   const pagerRef = useRef<GalleryRefType>(null);
+  const isClosing = useRef(false);
+  const goBack = useGoBack();
 
   const message = chat.messages[photoIndexes[position] ?? -1];
   const sender = chat.participants.find(({ id }) => id === message?.senderId);
+
+  // The pager reports a released pull on every frame of its animation.
+  function closeGallery() {
+    if (!isClosing.current) goBack();
+    isClosing.current = true;
+  }
 
   return {
     pagerRef,
@@ -36,6 +45,7 @@ export function useGalleryViewModel() {
     dateText: message ? `${formatShortDate(message.sentAt)}, ${formatTime(message.sentAt, clock)}` : '',
     areControlsVisible,
     setPosition,
+    closeGallery,
     showPhoto: (nextPosition: number) => pagerRef.current?.setIndex(nextPosition),
     toggleControls: () => setAreControlsVisible((areVisible) => !areVisible),
   };

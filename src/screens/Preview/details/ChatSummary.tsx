@@ -42,7 +42,7 @@ export function ChatSummary({ onRenameChat }: { onRenameChat(): void }) {
             {formatPeriod(firstDate, lastDate, formatShortDate)}
           </AppText>
         </View>
-        <IconButton icon="pencil-outline" label="Rename chat" size={20} color="accent" onPress={onRenameChat} />
+        <IconButton icon="create-outline" label="Rename chat" size={22} color="accent" onPress={onRenameChat} />
       </View>
       <View className="mx-6 mt-1 flex-row flex-wrap gap-2">
         <Total count={chat.messages.length} singular="message" plural="messages" />

@@ -70,9 +70,9 @@ export function ParticipantList({ header, onSelectOwner, onRename }: Participant
       />
       {onRename && (
         <IconButton
-          icon="pencil-outline"
+          icon="create-outline"
           label={`Rename ${sender.name}`}
-          size={20}
+          size={22}
           color="accent"
           onPress={() => onRename(sender)}
         />

@@ -35,7 +35,11 @@ export function MessageList({ messageWindow, onFirstVisibleIndexChange, ...pagin
   const getRowKey = useCallback((row: MessageRow) => `${id}-${row.message.index}`, [id]);
 
   const scrollToTarget = useEffectEvent(() =>
-    listRef.current?.scrollToIndex({ index: target.messageIndex - startIndex, viewPosition: target.viewPosition }),
+    listRef.current?.scrollToIndex({
+      index: target.messageIndex - startIndex,
+      viewPosition: target.viewPosition,
+      animated: false,
+    }),
   );
 
   useLayoutEffect(() => {

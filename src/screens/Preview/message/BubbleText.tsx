@@ -25,7 +25,7 @@ function MessageBody() {
   if (message.kind === 'deleted' || content.text === '') {
     const placeholder = message.kind === 'deleted' ? 'This message was deleted' : 'Content not included';
     return (
-      <View className="shrink flex-row items-center gap-1.5">
+      <View className="shrink grow flex-row items-center gap-1.5">
         <Icon name="ban-outline" size={16} color={mutedTone} />
         <ChatText
           content={content.text || placeholder}
@@ -43,7 +43,7 @@ function MessageBody() {
     <ChatText
       content={content}
       color={colors[textTone]}
-      linkColor={isOwn ? colors.onAccent : colors.accent}
+      linkColor={isOwn ? colors.onAccent : colors.link}
       fontSize={message.kind === 'text' && EMOJI_ONLY_PATTERN.test(content.text) ? EMOJI_FONT_SIZE : undefined}
       highlight={highlight}
       className="shrink grow"

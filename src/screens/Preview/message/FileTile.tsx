@@ -33,11 +33,11 @@ function FileName({ media, isMuted = false }: { media: Media; isMuted?: boolean 
     <ChatText
       content={media.fileName ?? MEDIA_LABELS[media.type]}
       color={colors[isMuted ? mutedTone : textTone]}
-      fontSize={isMuted ? 12 : 14}
+      fontSize={isMuted ? 12 : 13}
       emphasis={isMuted ? undefined : 'bold'}
       textAlign="left"
-      numberOfLines={isSearched ? 3 : 1}
-      ellipsizeMode={isSearched ? 'tail' : 'middle'}
+      numberOfLines={isSearched ? undefined : 1}
+      ellipsizeMode="middle"
       highlight={isSearched ? highlight : null}
     />
   );

@@ -36,7 +36,7 @@ export function VoiceNotePlayer({ media, file }: { media: Media; file: MediaFile
   const durationText = durationSec === null ? '–:––' : formatDuration(durationSec);
 
   return (
-    <View className="flex-row items-center gap-2 px-2">
+    <View className="-mb-2.5 flex-row items-center gap-2 px-2 pt-1.5">
       <Pressable
         role="button"
         aria-label={isPlaying ? 'Pause voice note' : 'Play voice note'}
