@@ -9,6 +9,16 @@ const POINTS_PER_INCH = 72;
 /** Chromium would otherwise lay the document out for the screen before and after printing it. */
 const SKIP_SCREEN_LAYOUT = '<style media="screen">:root { display: none; }</style>';
 
+/** Preloading the address bar and a spare renderer is half of the start-up time. This list replaces Playwright's. */
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  'MediaRouter',
+  'OptimizationHints',
+  'Translate',
+];
+
 export interface NodePrinter extends Printer {
   close(): Promise<void>;
 }
@@ -21,7 +31,8 @@ interface Session {
 
 async function startSession(): Promise<Session> {
   const { chromium } = await import('playwright-core');
-  return { browser: await chromium.launch({ executablePath: findChromiumPath() }), idlePages: [] };
+  const args = [`--disable-features=${DISABLED_FEATURES.join(',')}`];
+  return { browser: await chromium.launch({ executablePath: findChromiumPath(), args }), idlePages: [] };
 }
 
 /** Prints with Chromium, which starts at the first call. JavaScript is off, as in expo-print on Android. */

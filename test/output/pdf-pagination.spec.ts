@@ -79,7 +79,7 @@ for (const pdfLayout of PDF_LAYOUTS) {
     const media = await writeMedia(services.files, 'photo', 'IMG-0001.jpg', await image.jpeg().toBuffer());
     const messages = createRange(MAX_IMAGE_COUNT + 3).map((index) => ({ media, body: `start${index}x` }));
 
-    const { text, pages } = await exportPdf(buildChat(messages), { pdfLayout, textSizePt: 8 });
+    const { text, pages } = await exportPdf(buildChat([{ body: 'Intro\n'.repeat(9) }, ...messages]), { pdfLayout });
 
     const captions = pages.flatMap((page) => page.items.filter((item) => item.text.startsWith('start')));
     const getSpacing = (index: number) => captions[index].y - captions[index - 1].y;

@@ -25,7 +25,8 @@ export async function buildPrintedPdf(pages: string[][], mediaBox = [0, 0, 510, 
 
 export function listForms(page: PDFPage): PDFRawStream[] {
   const forms = page.node.Resources()?.lookup(PDFName.XObject, PDFDict);
-  return (forms?.values() ?? []).map((form) => page.doc.context.lookup(form, PDFRawStream));
+  const objects = (forms?.values() ?? []).map((form) => page.doc.context.lookup(form));
+  return objects.filter((object) => object instanceof PDFRawStream);
 }
 
 /** Returns the strings that each form of `page` shows. */
