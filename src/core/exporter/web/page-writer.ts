@@ -1,7 +1,7 @@
 import type { FileWriter } from '../../../services/file-system';
 import type { SafeHtml } from '../html/safe-html';
 
-const FLUSH_LENGTH = 1024 * 1024;
+const FLUSH_LENGTH = 128 * 1024;
 
 /** Batches small pieces of markup into few writes. */
 export class PageWriter {
