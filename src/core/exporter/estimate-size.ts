@@ -38,7 +38,7 @@ const WEB_MODEL: SizeModel = {
 
 const PDF_BUBBLE_MODEL: SizeModel = {
   fixedBytes: 40_000,
-  bytesPerMessage: 720,
+  bytesPerMessage: 350,
   bytesPerCharacter: 3,
   fontBytesPerMessage: 1000,
   maxFontBytes: 100_000,
