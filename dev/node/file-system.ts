@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { createReadStream, existsSync, statSync } from 'node:fs';
+import { closeSync, createReadStream, existsSync, openSync, readSync, statSync } from 'node:fs';
 import { open, readdir, readFile, rename, rm, statfs } from 'node:fs/promises';
 import { pathToFileURL } from 'node:url';
 
@@ -20,14 +20,14 @@ export function createNodeFileSystem({ directory, resolvePath, prepareOutputPath
     async listFiles(path) {
       return existsSync(resolvePath(path)) ? listFilesRecursively(resolvePath(path)) : [];
     },
+    // Synchronous, as on the phone: three thread-pool round trips would take longer than the read.
     async readRange(path, offset, length) {
-      const handle = await open(resolvePath(path));
+      const descriptor = openSync(resolvePath(path), 'r');
       try {
         const bytes = new Uint8Array(length);
-        const { bytesRead } = await handle.read(bytes, 0, length, offset);
-        return bytes.subarray(0, bytesRead);
+        return bytes.subarray(0, readSync(descriptor, bytes, 0, length, offset));
       } finally {
-        await handle.close();
+        closeSync(descriptor);
       }
     },
     async readBase64(path) {

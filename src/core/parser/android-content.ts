@@ -2,6 +2,7 @@ import type { Message } from '../chat/model';
 import {
   createAttachment,
   createOmittedMedia,
+  isDeletedMarker,
   readDeleted,
   removeEditedMarker,
   splitFirstLine,
@@ -32,11 +33,14 @@ interface AttachmentLine {
 }
 
 const MAX_MARKER_LINE_LENGTH = 320;
+const LEADING_MARKER_PATTERN = /^\(([^()]+)\) (.+)$/;
 const PLACEHOLDER_PATTERN = /^<([^<>\d=/]{4,80})>$/;
 
-/** The last characters of the lines that `splitAttachmentLine` and `PLACEHOLDER_PATTERN` accept. */
-const MARKER_LINE_ENDINGS = `)>\u200e\u200f\u202c${ATTACHED_SUFFIX.slice(-1)}`;
-const MARKER_LINE_STARTS = `(\u200e\u200f\u202b${ATTACHED_PREFIX[0]}`;
+const toCodeSet = (characters: string) => new Set([...characters].map((character) => character.charCodeAt(0)));
+
+/** The first and last characters of the one-line bodies that can hold a marker. */
+const MARKER_START_CODES = toCodeSet(`(\u200e\u200f\u202b${ATTACHED_PREFIX[0]}`);
+const MARKER_END_CODES = toCodeSet(`)>\u200e\u200f\u202c${ATTACHED_SUFFIX.slice(-1)}`);
 
 function splitAttachmentLine(line: string): AttachmentLine | null {
   if (line.startsWith(ATTACHED_PREFIX)) {
@@ -45,10 +49,13 @@ function splitAttachmentLine(line: string): AttachmentLine | null {
   if (line.endsWith(ATTACHED_SUFFIX)) {
     return { fileName: line.slice(0, -ATTACHED_SUFFIX.length), marker: ATTACHED_SUFFIX, isKnown: true };
   }
-  const groups = (/^(?<name>.+)\((?<marker>[^()]+)\)$/.exec(line) ?? /^\((?<marker>[^()]+)\) (?<name>.+)$/.exec(line))
-    ?.groups;
-  if (!groups?.name || !groups.marker) return null;
-  return { fileName: groups.name.trim(), marker: groups.marker, isKnown: ATTACHED_MARKERS.has(groups.marker) };
+  const markerStart = line.endsWith(')') ? line.lastIndexOf('(') : -1;
+  if (markerStart > 0) {
+    const marker = line.slice(markerStart + 1, -1);
+    return { fileName: line.slice(0, markerStart).trim(), marker, isKnown: ATTACHED_MARKERS.has(marker) };
+  }
+  const [, marker, fileName] = LEADING_MARKER_PATTERN.exec(line) ?? [];
+  return marker && fileName ? { fileName, marker, isKnown: false } : null;
 }
 
 /** A document's name is repeated on the line after its marker. */
@@ -65,8 +72,12 @@ function proposeMedia(message: Message, { findFile, attachedMarkers, omittedMark
   const placeholder = PLACEHOLDER_PATTERN.exec(line)?.[1];
   if (placeholder) {
     const isKnown = OMITTED_MARKERS.has(placeholder);
-    const isEvidence = MEDIA_STEM_PATTERN.test(placeholder) || /[^ -~]/.test(placeholder);
-    omittedMarkers.propose(message, createOmittedMedia('', caption), { marker: placeholder, isKnown, isEvidence });
+    const isEvidence = isKnown || MEDIA_STEM_PATTERN.test(placeholder) || /[^ -~]/.test(placeholder);
+    omittedMarkers.propose(message, createOmittedMedia('unknown', caption), {
+      marker: placeholder,
+      isKnown,
+      isEvidence,
+    });
     return;
   }
 
@@ -78,18 +89,22 @@ function proposeMedia(message: Message, { findFile, attachedMarkers, omittedMark
   attachedMarkers.propose(message, content, { marker, isKnown, isEvidence });
 }
 
-/** A cheap test that spares ordinary text the work of `proposeMedia`. */
-function canStartWithMarkerLine(body: string): boolean {
-  const lineBreakIndex = body.indexOf('\n');
-  const lastCharacter = body.charAt((lineBreakIndex < 0 ? body.length : lineBreakIndex) - 1);
-  return MARKER_LINE_ENDINGS.includes(lastCharacter) || MARKER_LINE_STARTS.includes(body.charAt(0));
+/** A cheap test that spares ordinary text the work of classification. */
+function canHoldMarker(body: string): boolean {
+  return (
+    MARKER_END_CODES.has(body.charCodeAt(body.length - 1)) ||
+    MARKER_START_CODES.has(body.charCodeAt(0)) ||
+    body.includes('\n') ||
+    isDeletedMarker(body)
+  );
 }
 
 /** Sets the kind and content of `message`, whose `body` is still the record's. */
 export function classifyAndroidMessage(message: Message, context: AndroidContext): void {
+  if (!canHoldMarker(message.body)) return;
   const uneditedBody = removeEditedMarker(message.body);
   if (uneditedBody !== null) Object.assign(message, { body: uneditedBody, isEdited: true });
   const content = readDeleted(message.body) ?? readPoll(message.body);
   if (content) Object.assign(message, content);
-  else if (canStartWithMarkerLine(message.body)) proposeMedia(message, context);
+  else proposeMedia(message, context);
 }

@@ -1,4 +1,4 @@
-import type { MediaFile, Message } from '../chat/model';
+import type { MediaFile, MediaType, Message } from '../chat/model';
 import { hasMarkAt, startsWithMark, stripMarks } from './direction-marks';
 import { ADMIN_DELETED_PREFIX, DELETED_MARKERS, EDITED_MARKERS, OMITTED_TYPE_PATTERNS } from './marker-words';
 import { getMediaType } from './media-names';
@@ -11,6 +11,14 @@ export type MessageContent = Partial<Pick<Message, 'kind' | 'body' | 'isEdited' 
 
 const MAX_DELETED_BODY_LENGTH = 100;
 const DELETED_BODIES = new Set([...DELETED_MARKERS].flatMap((marker) => [marker, `${marker}.`, `${marker}。`]));
+const DELETED_START_CODES = new Set([...DELETED_MARKERS].map((marker) => marker.charCodeAt(0)));
+
+/** `body` has no marks. The test of its first character spares most text the cost of hashing. */
+export function isDeletedMarker(body: string): boolean {
+  return (
+    DELETED_START_CODES.has(body.charCodeAt(0)) && (DELETED_BODIES.has(body) || body.startsWith(ADMIN_DELETED_PREFIX))
+  );
+}
 
 export function splitFirstLine(text: string): [firstLine: string, otherLines: string] {
   const index = text.indexOf('\n');
@@ -20,8 +28,8 @@ export function splitFirstLine(text: string): [firstLine: string, otherLines: st
 export function readDeleted(body: string): MessageContent | null {
   if (body.length > MAX_DELETED_BODY_LENGTH) return null;
   const words = startsWithMark(body) ? stripMarks(body) : body;
-  if (DELETED_BODIES.has(words)) return { kind: 'deleted', body: '' };
-  return words.startsWith(ADMIN_DELETED_PREFIX) ? { kind: 'deleted', body: words } : null;
+  if (!isDeletedMarker(words)) return null;
+  return { kind: 'deleted', body: DELETED_BODIES.has(words) ? '' : words };
 }
 
 /** Returns `body` without its final edited marker, or null when it has none that the word table knows. */
@@ -35,8 +43,10 @@ export function createAttachment(fileName: string, caption: string, findFile: Fi
   return { kind: 'media', body: caption, media: { type: getMediaType(fileName), fileName, file: findFile(fileName) } };
 }
 
-/** `typeWords` is the placeholder, where that names a type. */
-export function createOmittedMedia(typeWords: string, caption: string, fileName: string | null = null): MessageContent {
-  const type = OMITTED_TYPE_PATTERNS.find(([pattern]) => pattern.test(typeWords))?.[1] ?? 'unknown';
+export function getPlaceholderType(words: string): MediaType {
+  return OMITTED_TYPE_PATTERNS.find(([pattern]) => pattern.test(words))?.[1] ?? 'unknown';
+}
+
+export function createOmittedMedia(type: MediaType, caption: string, fileName: string | null = null): MessageContent {
   return { kind: 'media', body: caption, media: { type, fileName, file: null } };
 }

@@ -42,10 +42,10 @@ function getLocaleOrder(locale: string): DateOrder {
 function listDateSpans(records: readonly TranscriptRecord[]): DateSpan[] {
   const spans: DateSpan[] = [];
   let span: DateSpan | undefined;
-  for (const { date } of records) {
+  records.forEach(({ date }) => {
     if (span?.date === date) span.recordCount++;
     else spans.push((span = { date, recordCount: 1 }));
-  }
+  });
   return spans;
 }
 

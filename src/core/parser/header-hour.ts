@@ -9,7 +9,8 @@ export type HeaderFamily = 'dash' | 'bracket' | 'colon';
 export interface HeaderHour {
   family: HeaderFamily;
   isBeforeDate: boolean;
-  /** The family and the separators. */
+  hasSeconds: boolean;
+  /** The three fields above, and the separators. */
   shape: string;
   /** `unknown` when the header has words that are neither a day period nor a unit. */
   clock: 'h12' | 'h24' | 'unknown';
@@ -21,13 +22,18 @@ export interface HeaderHour {
   isoText: string;
 }
 
-/** Starts the text of a header whose time precedes its date. */
-export const TIME_FIRST_PREFIX = '\n';
+/** The text around the minutes and seconds of a header, without its date. */
+export interface HourText {
+  /** Words or separators, the hour, and the separator after it: `, 2:`. */
+  start: string;
+  /** Words or separators, and the header's terminator: ` PM - `. */
+  ending: string;
+  isBeforeDate: boolean;
+  hasSeconds: boolean;
+}
 
-/** Stands for the minutes and seconds. */
-export const MINUTES_PLACEHOLDER = '\r';
-
-const PARTS_PATTERN = /^\n?(\D*)(\d+)(.+)\r(.*?)(\] ?|\s[-–] ?|: )$/;
+const START_PATTERN = /^(\D*)(\d+)(.+)$/;
+const ENDING_PATTERN = /^(.*?)(\] ?|\s[-–] ?|: )$/;
 
 /** Eras, and the words for "year", "at" and "o'clock". They are matched before case folding: `ap.` is a day period. */
 const UNIT_WORD_PATTERN = /(?:^|\s)(?:BE|AP|AD|г|р|ж|ч|klo|kl|Uhr|um|à|às|h|น|พ\.ศ|ค\.ศ|ه\.ش|هـ\.ش)\.?(?=\s|$)/g;
@@ -49,21 +55,21 @@ function toIsoText(hour: number): string {
 }
 
 /** Returns null for an impossible hour. */
-export function parseHeaderHour(text: string): HeaderHour | null {
-  const [, before = '', digits, separator = '', after = '', terminator = ''] =
-    PARTS_PATTERN.exec(stripMarks(toAsciiDigits(text))) ?? [];
+export function parseHeaderHour({ start, ending, isBeforeDate, hasSeconds }: HourText): HeaderHour | null {
+  const [, before = '', digits, separator = ''] = START_PATTERN.exec(stripMarks(toAsciiDigits(start))) ?? [];
+  const [, after = '', terminator = ''] = ENDING_PATTERN.exec(stripMarks(ending)) ?? [];
   const clockHour = Number(digits);
   if (digits === undefined || clockHour > 24) return null;
 
   const family = getFamily(terminator);
-  const isBeforeDate = text.startsWith(TIME_FIRST_PREFIX);
   const words = `${extractWords(before)} ${extractWords(after)}`.trim();
   const periodHour = words === '' ? null : resolveDayPeriodHour(clockHour, words);
   const value = (periodHour ?? clockHour) % 24;
   return {
     family,
     isBeforeDate,
-    shape: [family, isBeforeDate, separator.trim(), /[,،]/.test(before + after)].join(),
+    hasSeconds,
+    shape: [family, isBeforeDate, hasSeconds, separator.trim(), /[,،]/.test(before + after)].join(),
     clock: words === '' ? 'h24' : periodHour === null ? 'unknown' : 'h12',
     words,
     value,

@@ -1,6 +1,6 @@
 import { toAsciiDigits } from './digits';
 import { parseHeaderDate, type HeaderDate } from './header-date';
-import { MINUTES_PLACEHOLDER, parseHeaderHour, TIME_FIRST_PREFIX, type HeaderHour } from './header-hour';
+import { parseHeaderHour, type HeaderHour } from './header-hour';
 import { memoize } from './memoize';
 
 /** A line that starts with a header, and the continuation lines after it. */
@@ -10,7 +10,7 @@ export interface TranscriptRecord {
   headerLength: number;
   date: HeaderDate;
   hour: HeaderHour;
-  /** `mm:ss`, or `mm` in a header without seconds. */
+  /** `mm:ss` */
   minutes: string;
   /** True when the previous line ended in LF without CR. */
   followsBareLineFeed: boolean;
@@ -18,7 +18,7 @@ export interface TranscriptRecord {
 
 export interface HeaderReader {
   /** Returns null when `line` does not start with a possible date and time. */
-  readHeader(line: string): TranscriptRecord | null;
+  readHeader(line: string, followsBareLineFeed: boolean): TranscriptRecord | null;
   /** The distinct hours of the headers so far. */
   hours: HeaderHour[];
 }
@@ -30,7 +30,7 @@ const DIGIT_RANGES =
 
 // Every quantifier is bounded, so a match costs constant time on any line.
 const DIGIT = `[${DIGIT_RANGES}]`;
-const MARKS = '[\\u200e\\u200f\\u202a-\\u202e\\ufeff]{0,4}';
+const MARK = '[\\u200e\\u200f\\u202a-\\u202e\\ufeff]';
 const WORD_CHARACTER = `[^${DIGIT_RANGES}:\\]]`;
 const DATE_SEPARATOR = '[\\u200e\\u200f]?[-/.]\\s?';
 const DATE = `${DIGIT}{1,4}${DATE_SEPARATOR}${DIGIT}{1,2}${DATE_SEPARATOR}${DIGIT}{1,4}`;
@@ -39,15 +39,26 @@ const MINUTES = `${DIGIT}{2}(?:[:.]${DIGIT}{2})?`;
 const ENDING = `${WORD_CHARACTER}{0,32}?(?:\\] ?|\\s[-–](?: |$)|: )`;
 
 const DATE_FIRST_PATTERN = new RegExp(
-  `^${MARKS}(\\[?)${MARKS}(${DATE})(${WORD_CHARACTER}{1,32}${HOUR})(${MINUTES})(${ENDING})`,
+  `^${MARK}{0,4}(\\[?)${MARK}{0,4}(${DATE})(${WORD_CHARACTER}{1,32}${HOUR})(${MINUTES})(${ENDING})`,
 );
 const TIME_FIRST_PATTERN = new RegExp(
-  `^${MARKS}(\\[?)((?:(?<=\\[)${WORD_CHARACTER}{1,32})?${HOUR})(${MINUTES})(${WORD_CHARACTER}{1,32})(${DATE})(${ENDING})`,
+  `^${MARK}{0,4}(\\[?)((?:(?<=\\[)${WORD_CHARACTER}{1,32})?${HOUR})(${MINUTES})(${WORD_CHARACTER}{1,32})(${DATE})(${ENDING})`,
 );
 
+const MINUTES_PATTERN = /^[0-5]\d:[0-5]\d$/;
+
 function parseMinutes(text: string): string | null {
-  const minutes = toAsciiDigits(text).replace('.', ':');
-  return /^[0-5]\d(?::[0-5]\d)?$/.test(minutes) ? minutes : null;
+  if (MINUTES_PATTERN.test(text)) return text;
+  const minutes = `${toAsciiDigits(text).replace('.', ':')}:00`.slice(0, 5);
+  return MINUTES_PATTERN.test(minutes) ? minutes : null;
+}
+
+/** Returns a match of the time-first form with its groups in the order of the date-first form. */
+function matchTimeFirst(line: string): [header: string, ...groups: string[]] | null {
+  const match = TIME_FIRST_PATTERN.exec(line);
+  if (!match) return null;
+  const [header, bracket = '', start = '', minutes = '', separator = '', date = '', ending = ''] = match;
+  return [header, bracket, date, start, minutes, separator + ending];
 }
 
 /** Tests the form only, so the date can be impossible. */
@@ -59,27 +70,33 @@ export function createHeaderReader(): HeaderReader {
   const hours: HeaderHour[] = [];
   const getDate = memoize(parseHeaderDate);
   const getMinutes = memoize(parseMinutes);
-  const getHour = memoize((text) => {
-    const hour = parseHeaderHour(text);
-    if (hour) hours.push(hour);
-    return hour;
-  });
 
-  function createRecord(match: RegExpExecArray, dateText = '', hourText: string, minutesText = '') {
-    const date = getDate(dateText);
-    const hour = getHour(hourText);
-    const minutes = getMinutes(minutesText);
-    if (!date || !hour || !minutes || (hour.family === 'bracket') !== (match[1] === '[')) return null;
-    return { text: match.input, headerLength: match[0].length, date, hour, minutes, followsBareLineFeed: false };
+  /** The caches are nested, because joining their keys would cost more than the rest of a header. */
+  function createHourCache(isBeforeDate: boolean, hasSeconds: boolean) {
+    return memoize((ending) =>
+      memoize((start) => {
+        const hour = parseHeaderHour({ start, ending, isBeforeDate, hasSeconds });
+        if (hour) hours.push(hour);
+        return hour;
+      }),
+    );
   }
 
-  function readHeader(line: string): TranscriptRecord | null {
-    let match = DATE_FIRST_PATTERN.exec(line);
-    if (match) return createRecord(match, match[2], match[3] + MINUTES_PLACEHOLDER + match[5], match[4]);
-    match = TIME_FIRST_PATTERN.exec(line);
+  const dateFirstCaches = { withSeconds: createHourCache(false, true), withoutSeconds: createHourCache(false, false) };
+  const timeFirstCaches = { withSeconds: createHourCache(true, true), withoutSeconds: createHourCache(true, false) };
+
+  function readHeader(line: string, followsBareLineFeed: boolean): TranscriptRecord | null {
+    const dateFirstMatch = DATE_FIRST_PATTERN.exec(line);
+    const match = dateFirstMatch ?? matchTimeFirst(line);
     if (!match) return null;
-    const hourText = TIME_FIRST_PREFIX + match[2] + MINUTES_PLACEHOLDER + match[4] + match[6];
-    return createRecord(match, match[5], hourText, match[3]);
+    const minutesText = match[4] ?? '';
+    const caches = dateFirstMatch ? dateFirstCaches : timeFirstCaches;
+    const getHours = minutesText.length > 2 ? caches.withSeconds : caches.withoutSeconds;
+    const date = getDate(match[2] ?? '');
+    const hour = getHours(match[5] ?? '')(match[3] ?? '');
+    const minutes = getMinutes(minutesText);
+    if (!date || !hour || !minutes || (hour.family === 'bracket') !== (match[1] === '[')) return null;
+    return { text: line, headerLength: match[0].length, date, hour, minutes, followsBareLineFeed };
   }
 
   return { readHeader, hours };

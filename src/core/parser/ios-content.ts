@@ -49,6 +49,9 @@ function readSuffixes(message: Message, isMediaRecord: boolean, context: IosCont
 
 /** Sets the kind and content of `message`, whose `body` is still the record's. */
 export function classifyIosMessage(message: Message, isMediaRecord: boolean, context: IosContext): void {
+  const { body } = message;
+  const isOrdinaryText = context.hasDirectionMarks && !isMediaRecord && !body.endsWith('>') && !startsWithMark(body);
+  if (isOrdinaryText) return;
   const content =
     readSuffixes(message, isMediaRecord, context) ??
     (context.hasDirectionMarks ? readMarkedContent(message.body, isMediaRecord) : readUnmarkedContent(message));

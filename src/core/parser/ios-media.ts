@@ -1,4 +1,10 @@
-import { createAttachment, createOmittedMedia, type FindFile, type MessageContent } from './common-content';
+import {
+  createAttachment,
+  createOmittedMedia,
+  getPlaceholderType,
+  type FindFile,
+  type MessageContent,
+} from './common-content';
 import { findLastMarkIndex, hasMarkAt, stripMarks } from './direction-marks';
 import { hasExtension, isRepeatedName } from './media-names';
 
@@ -50,11 +56,11 @@ export function readIosAttachment(suffix: BracketedSuffix, findFile: FindFile): 
 
 /** `text` precedes the placeholder `words`. It is a caption, or a document's title and page count. */
 export function createIosPlaceholder(text: string, words: string): MessageContent {
+  const type = getPlaceholderType(words);
+  if (type !== 'document' && !(type === 'unknown' && text.includes('•'))) return createOmittedMedia(type, text);
   const title = stripMarks(text.replace(PAGE_COUNT_PATTERN, '')).trim();
-  const content = createOmittedMedia(words, text);
-  const isDocument = content.media?.type === 'document' || (content.media?.type === 'unknown' && text.includes('•'));
-  const isFileName = isDocument && hasExtension(title) && !title.includes('\n');
-  return isFileName ? createOmittedMedia('document', '', title) : content;
+  const isFileName = hasExtension(title) && !title.includes('\n');
+  return isFileName ? createOmittedMedia('document', '', title) : createOmittedMedia(type, text);
 }
 
 /** Reads a body that ends in a mark and the words of a placeholder. */

@@ -1,4 +1,4 @@
-import { hasMarkAt, stripMarks } from './direction-marks';
+import { hasMarkAt, startsWithMark, stripMarks } from './direction-marks';
 import type { TranscriptRecord } from './header-reader';
 import { isEncryptionNotice } from './marker-words';
 
@@ -33,13 +33,18 @@ export function isNoticeLabel(label: string): boolean {
   return label.includes('\n') || NOTICE_LABEL_PATTERN.test(stripMarks(label));
 }
 
-export function countQuotationMarks(text: string): number {
+function countQuotationMarks(text: string): number {
   return text.match(QUOTATION_MARK_PATTERN)?.length ?? 0;
 }
 
 /** True for `Ana created group "Trip`. A mark at the very end, as in `Bo 6'2"`, opens nothing. */
 export function hasUnclosedQuotation(label: string): boolean {
   return countQuotationMarks(label) % 2 === 1 && countQuotationMarks(label.slice(-1)) === 0;
+}
+
+/** A body that starts with a mark follows a real label. */
+export function closesQuotation(body: string): boolean {
+  return !startsWithMark(body) && countQuotationMarks(body) > 0;
 }
 
 /** A label, a mark and a sentence that is too long for a call or a placeholder. */

@@ -2,14 +2,15 @@ import type { DateOrder, ExportPlatform, Message, Participant, WallClockTime } f
 import { classifyAndroidMessage } from './android-content';
 import { toCalendarDate } from './calendar';
 import type { FindFile } from './common-content';
-import { hasMarkAt, startsWithMark } from './direction-marks';
+import { hasMarkAt } from './direction-marks';
 import type { HeaderDate } from './header-date';
+import type { HeaderHour } from './header-hour';
 import type { TranscriptRecord } from './header-reader';
 import { classifyIosMessage } from './ios-content';
-import { countQuotationMarks, findLabelEnd, hasUnclosedQuotation, isNoticeLabel, toDisplayName } from './labels';
+import { closesQuotation, findLabelEnd, hasUnclosedQuotation, isNoticeLabel, toDisplayName } from './labels';
 import { createMarkerLearner } from './marker-learner';
 import { memoize } from './memoize';
-import { createParticipantList } from './participants';
+import { createParticipant } from './participants';
 import { classifyWebMessage, WEB_SYSTEM_PREFIX } from './web-content';
 
 export interface MessageBuilderOptions {
@@ -29,12 +30,14 @@ export interface MessageBuilder {
 interface Label {
   displayName: string;
   hasUnclosedQuotation: boolean;
+  /** Set by the first message with this label that is no system line. */
+  participant: Participant | null;
 }
 
 function parseLabel(text: string): Label | null {
   const displayName = toDisplayName(text);
   if (displayName === '' || isNoticeLabel(text)) return null;
-  return { displayName, hasUnclosedQuotation: hasUnclosedQuotation(displayName) };
+  return { displayName, hasUnclosedQuotation: hasUnclosedQuotation(displayName), participant: null };
 }
 
 function createMessage(index: number, sentAt: WallClockTime, body: string): Message {
@@ -53,52 +56,61 @@ function createMessage(index: number, sentAt: WallClockTime, body: string): Mess
   };
 }
 
-/** The returned function formats a date only when it differs from the previous one. */
+/** The returned function formats a date and an hour only when they differ from the previous ones. */
 export function createTimeFormatter(order: DateOrder): (record: TranscriptRecord) => WallClockTime {
   let currentDate: HeaderDate | null = null;
+  let currentHour: HeaderHour | null = null;
   let dateText = '';
+  let dateAndHourText = '';
   return ({ date, hour, minutes }) => {
-    if (date !== currentDate) {
-      currentDate = date;
-      dateText = toCalendarDate(date.dayNumbers[order] ?? NaN);
-    }
-    return dateText + (hour.isoText + (minutes.length === 2 ? `${minutes}:00` : minutes));
+    if (date !== currentDate) dateText = toCalendarDate(date.dayNumbers[order] ?? NaN);
+    if (date !== currentDate || hour !== currentHour) dateAndHourText = dateText + hour.isoText;
+    currentDate = date;
+    currentHour = hour;
+    return dateAndHourText + minutes;
   };
 }
 
 export function createMessageBuilder(options: MessageBuilderOptions): MessageBuilder {
   const messages: Message[] = [];
-  const { participants, addMessage } = createParticipantList();
+  const participants: Participant[] = [];
   const getLabel = memoize(parseLabel);
   const context = { ...options, attachedMarkers: createMarkerLearner(), omittedMarkers: createMarkerLearner() };
   const knownPrefix = options.labelWithColon && `${options.labelWithColon}:`;
 
-  /** Returns the label of the record, and leaves the text after it in `message.body`. */
-  function removeLabel(message: Message, platform: ExportPlatform): Label | null {
-    const content = message.body;
-    const labelEnd = knownPrefix && content.startsWith(knownPrefix) ? knownPrefix.length - 1 : findLabelEnd(content, 0);
-    const label = labelEnd < 0 ? null : getLabel(content.slice(0, labelEnd));
-    if (!label) return null;
-    const body = content.slice(labelEnd + (content[labelEnd + 1] === ' ' ? 2 : 1));
-    const isLabelled = platform === 'ios' && startsWithMark(body);
-    if (label.hasUnclosedQuotation && !isLabelled && countQuotationMarks(body) > 0) return null;
-    message.body = body;
-    return label;
+  const getParticipant = memoize((displayName) => {
+    const participant = createParticipant(displayName, participants.length);
+    participants.push(participant);
+    return participant;
+  });
+
+  function addNotice(text: string, sentAt: WallClockTime): void {
+    const message = createMessage(messages.length, sentAt, text.trimEnd());
+    message.kind = 'system';
+    messages.push(message);
   }
 
   function addRecord({ text, headerLength }: TranscriptRecord, sentAt: WallClockTime, platform: ExportPlatform): void {
-    const message = createMessage(messages.length, sentAt, text.slice(headerLength).trimEnd());
-    messages.push(message);
-    const isWebNotice = platform === 'web' && message.body.startsWith(WEB_SYSTEM_PREFIX);
-    if (isWebNotice) message.body = message.body.slice(WEB_SYSTEM_PREFIX.length);
-    const label = isWebNotice ? null : removeLabel(message, platform);
+    if (platform === 'web' && text.startsWith(WEB_SYSTEM_PREFIX, headerLength)) {
+      return addNotice(text.slice(headerLength + WEB_SYSTEM_PREFIX.length), sentAt);
+    }
+    const hasKnownLabel = knownPrefix && text.startsWith(knownPrefix, headerLength);
+    const labelEnd = hasKnownLabel ? headerLength + knownPrefix.length - 1 : findLabelEnd(text, headerLength);
+    const label = labelEnd < 0 ? null : getLabel(text.slice(headerLength, labelEnd));
+    const body = text.slice(labelEnd + (text[labelEnd + 1] === ' ' ? 2 : 1)).trimEnd();
+    if (!label || (label.hasUnclosedQuotation && closesQuotation(body)))
+      return addNotice(text.slice(headerLength), sentAt);
 
-    if (!label) message.kind = 'system';
-    else if (platform === 'android') classifyAndroidMessage(message, context);
+    const message = createMessage(messages.length, sentAt, body);
+    messages.push(message);
+    if (platform === 'android') classifyAndroidMessage(message, context);
     else if (platform === 'ios') classifyIosMessage(message, hasMarkAt(text, 0), context);
     else classifyWebMessage(message);
+    if (message.kind === 'system') return;
 
-    if (label && message.kind !== 'system') message.senderId = addMessage(label.displayName);
+    const participant = (label.participant ??= getParticipant(label.displayName));
+    participant.messageCount++;
+    message.senderId = participant.id;
   }
 
   return {
@@ -106,9 +118,7 @@ export function createMessageBuilder(options: MessageBuilderOptions): MessageBui
       const formatTime = createTimeFormatter(order);
       records.forEach((record) => addRecord(record, formatTime(record), platform));
     },
-    addNotice(text, sentAt) {
-      messages.push({ ...createMessage(messages.length, sentAt, text), kind: 'system' });
-    },
+    addNotice,
     finish() {
       context.attachedMarkers.finish();
       context.omittedMarkers.finish();

@@ -29,9 +29,9 @@ const MAX_TITLE_LINE_COUNT = 5;
 /** A time, then a label: the start of a message whose header the parser cannot date. */
 const UNDATED_MESSAGE_PATTERN = /^[\u200e\u200f]?\[?\d[^\n]{0,24}\d[:.]\d\d[^\n]{1,80}: /;
 
-function getPlatform({ hour, minutes }: TranscriptRecord, isWebExport: boolean): ExportPlatform {
+function getPlatform({ hour }: TranscriptRecord, isWebExport: boolean): ExportPlatform {
   if (hour.family === 'dash') return 'android';
-  const isCopiedFromWeb = hour.family === 'bracket' && hour.isBeforeDate && minutes.length === 2;
+  const isCopiedFromWeb = hour.family === 'bracket' && hour.isBeforeDate && !hour.hasSeconds;
   return isWebExport || isCopiedFromWeb ? 'web' : 'ios';
 }
 
@@ -60,7 +60,7 @@ export async function parseTranscript(
   { fileNames, locale, dateOrder, markdown, findFile }: ParseOptions,
   { signal, onProgress }: Task<number>,
 ): Promise<Chat> {
-  const { preamble, records, hasDirectionMarks } = transcript;
+  const { preamble, records } = transcript;
   const isWebExport = records[0]?.hour.family === 'bracket' && (markdown !== null || isEncryptionNotice(preamble));
   const sections = await findDatedSections(transcript, { locale, isWebExport, dateOrder }, signal);
   const [firstSection] = sections;
@@ -69,7 +69,7 @@ export async function parseTranscript(
   const [firstRecord] = firstSection.records;
   const noticeLabel = getPlatform(firstRecord, isWebExport) === 'ios' ? readNoticeLabel(firstRecord) : null;
   const labelWithColon = [noticeLabel, readTemplateName(fileNames)].find((name) => name?.includes(': ')) ?? null;
-  const builder = createMessageBuilder({ findFile, hasDirectionMarks, labelWithColon });
+  const builder = createMessageBuilder({ findFile, hasDirectionMarks: transcript.hasDirectionMarks, labelWithColon });
   if (hasMessageText(preamble)) builder.addNotice(preamble, createTimeFormatter(firstSection.order)(firstRecord));
 
   let builtCount = 0;
@@ -91,7 +91,7 @@ export async function parseTranscript(
     platform,
     dateOrder: mainSection.order,
     isDateOrderAmbiguous: mainSection.isAmbiguous,
-    hasSeconds: sections.every((section) => section.records[0].minutes.length > 2),
+    hasSeconds: sections.every((section) => section.records[0].hour.hasSeconds),
     participants,
     messages,
   };

@@ -13,35 +13,13 @@ function isPhoneNumber(displayName: string): boolean {
   return /^\+?[\d ().-]+$/.test(text) && text.replace(/\D/g, '').length >= MIN_PHONE_DIGIT_COUNT;
 }
 
-export interface ParticipantList {
-  /** In the order of their first message. */
-  participants: Participant[];
-  /** Counts one message of `displayName`, and returns the participant's id. */
-  addMessage(displayName: string): string;
-}
-
-export function createParticipantList(): ParticipantList {
-  const participants: Participant[] = [];
-  const participantsByName = new Map<string, Participant>();
-
-  function addParticipant(displayName: string): Participant {
-    const participant = {
-      id: toParticipantId(displayName),
-      displayName,
-      isPhoneNumber: isPhoneNumber(displayName),
-      colorIndex: participants.length % SENDER_COLOR_COUNT,
-      messageCount: 0,
-    };
-    participants.push(participant);
-    participantsByName.set(displayName, participant);
-    return participant;
-  }
-
-  function addMessage(displayName: string): string {
-    const participant = participantsByName.get(displayName) ?? addParticipant(displayName);
-    participant.messageCount++;
-    return participant.id;
-  }
-
-  return { participants, addMessage };
+/** `index` is the number of participants who wrote before this one. */
+export function createParticipant(displayName: string, index: number): Participant {
+  return {
+    id: toParticipantId(displayName),
+    displayName,
+    isPhoneNumber: isPhoneNumber(displayName),
+    colorIndex: index % SENDER_COLOR_COUNT,
+    messageCount: 0,
+  };
 }

@@ -24,16 +24,15 @@ const SENDER_WINDOW_RECORD_COUNT = 200;
 
 type GetTime = (record: TranscriptRecord) => number;
 
-function hasSameShape(first: TranscriptRecord, second: TranscriptRecord): boolean {
+function hasSameShape({ date, hour }: TranscriptRecord, other: TranscriptRecord): boolean {
   return (
-    first.date.shape === second.date.shape &&
-    first.minutes.length === second.minutes.length &&
-    (first.hour === second.hour || (first.hour.shape === second.hour.shape && first.hour.clock === second.hour.clock))
+    (date === other.date || date.shape === other.date.shape) &&
+    (hour === other.hour || (hour.shape === other.hour.shape && hour.clock === other.hour.clock))
   );
 }
 
-function getShape({ date, hour, minutes }: TranscriptRecord): string {
-  return [date.shape, hour.shape, hour.clock, minutes.length].join('|');
+function getShape({ date, hour }: TranscriptRecord): string {
+  return `${date.shape}|${hour.shape}|${hour.clock}`;
 }
 
 function getLabel({ text, headerLength }: TranscriptRecord): string {
@@ -93,7 +92,7 @@ export async function splitIntoSections(records: TranscriptRecord[], hints: Date
       const section = sections.at(-1);
       const shape = getShape(run[0]);
       if (section?.shape === shape) appendAll(section.records, run);
-      else if (!section || startsSection(run, runIndex, section)) sections.push({ shape, records: [...run] });
+      else if (!section || startsSection(run, runIndex, section)) sections.push({ shape, records: run });
       else appendAsContinuation(section.records, run);
       runIndex++;
     }

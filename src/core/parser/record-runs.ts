@@ -10,11 +10,13 @@ export async function groupIntoRuns(
   signal: AbortSignal,
 ): Promise<RecordRun[]> {
   const runs: RecordRun[] = [];
-  let run: RecordRun | undefined;
+  let run: RecordRun;
+  let previous: TranscriptRecord | undefined;
   await forEachBatch(records, signal, (batch) => {
     batch.forEach((record) => {
-      if (run && isSameRun(run[0], record)) run.push(record);
+      if (previous && isSameRun(previous, record)) run.push(record);
       else runs.push((run = [record]));
+      previous = record;
     });
   });
   return runs;

@@ -7,7 +7,7 @@ export interface ScannedTranscript {
   /** Includes the headers that users pasted into their messages. */
   records: TranscriptRecord[];
   hasCarriageReturns: boolean;
-  /** False for an iPhone export whose marks an editor removed. */
+  /** False for an iPhone export whose marks an editor removed. It is not determined for Android exports. */
   hasDirectionMarks: boolean;
 }
 
@@ -31,9 +31,8 @@ export function createRecordScanner(): RecordScanner {
   let hasDirectionMarks = false;
 
   function addLine(line: string, endsInCarriageReturn: boolean): void {
-    const record = readHeader(line);
+    const record = readHeader(line, followsBareLineFeed);
     if (record) {
-      record.followsBareLineFeed = followsBareLineFeed;
       records.push(record);
       currentRecord = record;
     } else {
@@ -43,10 +42,9 @@ export function createRecordScanner(): RecordScanner {
     if (line !== '' || endsInCarriageReturn) followsBareLineFeed = !endsInCarriageReturn;
   }
 
-  function addRawLine(line: string): void {
+  function addLineWithCarriageReturns(line: string): void {
     const returnIndex = line.indexOf('\r');
     if (returnIndex < 0) return addLine(line, false);
-    hasCarriageReturns = true;
     if (returnIndex === line.length - 1) return addLine(line.slice(0, -1), true);
     const parts = line.split('\r');
     while (parts.at(-1) === '') parts.pop();
@@ -55,16 +53,18 @@ export function createRecordScanner(): RecordScanner {
 
   return {
     append(text) {
-      hasDirectionMarks ||= text.includes('\u200e') || text.includes('\u200f');
+      hasCarriageReturns ||= text.includes('\r');
       const lines = text.split(text.includes('\n') ? '\n' : /(?<=\r)(?!$)/);
       lines[0] = partialLine + lines[0];
       partialLine = lines.pop() ?? '';
       lineCount += lines.length;
-      lines.forEach(addRawLine);
+      lines.forEach(hasCarriageReturns ? addLineWithCarriageReturns : (line) => addLine(line, false));
+      const isAndroid = records.at(-1)?.hour.family === 'dash';
+      if (!isAndroid) hasDirectionMarks ||= text.includes('\u200e') || text.includes('\u200f');
     },
     getLineCount: () => lineCount,
     finish() {
-      addRawLine(partialLine);
+      addLineWithCarriageReturns(partialLine);
       resolveEmptyDayPeriods(hours);
       return { preamble: preamble.text.trim(), records, hasCarriageReturns, hasDirectionMarks };
     },

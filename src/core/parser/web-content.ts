@@ -1,5 +1,12 @@
 import type { Message } from '../chat/model';
-import { createOmittedMedia, readDeleted, removeEditedMarker, type MessageContent } from './common-content';
+import {
+  createOmittedMedia,
+  getPlaceholderType,
+  isDeletedMarker,
+  readDeleted,
+  removeEditedMarker,
+  type MessageContent,
+} from './common-content';
 import { hasExtension } from './media-names';
 import { readPoll, readWebPoll } from './polls';
 
@@ -10,16 +17,21 @@ const FORWARDED_PATTERN = /^\[Forwarded(?: many times)?\](?:\s|$)/;
 const OMITTED_PATTERN = /^<([\w ]{3,24} omitted|album message)>\s?/;
 const ATTACHED_PATTERN = /^(image|video|audio|voice message|sticker|GIF|document) \(file attached\)\s?/;
 
+/** A cheap test that spares ordinary text the work of classification. */
+const MARKER_HINT_PATTERN = /^(?:[[<]|Poll: |[\w ]{3,13} \(file attached\)|[^]*[>)]$)/;
+
 function readMedia(body: string): MessageContent | null {
   const match = OMITTED_PATTERN.exec(body) ?? ATTACHED_PATTERN.exec(body);
   if (!match?.[1]) return null;
   const text = body.slice(match[0].length);
-  const isFileName = match[1].startsWith('document') && hasExtension(text) && !text.includes('\n');
-  return isFileName ? createOmittedMedia(match[1], '', text) : createOmittedMedia(match[1], text);
+  const type = getPlaceholderType(match[1]);
+  const isFileName = type === 'document' && hasExtension(text) && !text.includes('\n');
+  return isFileName ? createOmittedMedia(type, '', text) : createOmittedMedia(type, text);
 }
 
 /** Sets the kind and content of `message`, whose `body` is still the record's. */
 export function classifyWebMessage(message: Message): void {
+  if (!MARKER_HINT_PATTERN.test(message.body) && !isDeletedMarker(message.body)) return;
   const forwardedMarker = FORWARDED_PATTERN.exec(message.body)?.[0];
   if (forwardedMarker) Object.assign(message, { body: message.body.slice(forwardedMarker.length), isForwarded: true });
   const uneditedBody = removeEditedMarker(message.body);
