@@ -1,6 +1,6 @@
 import type { FileEntry, FileSystem, StoragePath } from '../../services/file-system';
 import { AppError, getErrorCode } from '../errors/app-error';
-import { hasHeaderForm } from '../parser/header-reader';
+import { matchHeader } from '../parser/header-patterns';
 import { yieldToUi } from '../tasks/task';
 import { listTranscriptCandidates } from './export-paths';
 import { createFileIndex } from './file-index';
@@ -21,7 +21,7 @@ async function startsWithHeaders({ files, contentDirectory, signal }: Transcript
   return new TextDecoder()
     .decode(bytes)
     .split(/[\r\n]/)
-    .some(hasHeaderForm);
+    .some(matchHeader);
 }
 
 /** Returns the candidates that no other candidate names as an attachment. Chats rank above logs without senders. */

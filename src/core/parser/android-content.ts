@@ -6,10 +6,11 @@ import {
   readDeleted,
   removeEditedMarker,
   splitFirstLine,
+  type ContentOptions,
   type FindFile,
 } from './common-content';
 import { stripMarks } from './direction-marks';
-import type { MarkerLearner } from './marker-learner';
+import { createMarkerLearner, type MarkerLearner } from './marker-learner';
 import {
   ATTACHED_MARKERS,
   ATTACHED_PREFIX,
@@ -20,7 +21,7 @@ import {
 import { isGeneratedAndroidName, isRepeatedName } from './media-names';
 import { readPoll } from './polls';
 
-export interface AndroidContext {
+interface AndroidContext {
   findFile: FindFile;
   attachedMarkers: MarkerLearner;
   omittedMarkers: MarkerLearner;
@@ -99,12 +100,30 @@ function canHoldMarker(body: string): boolean {
   );
 }
 
-/** Sets the kind and content of `message`, whose `body` is still the record's. */
-export function classifyAndroidMessage(message: Message, context: AndroidContext): void {
-  if (!canHoldMarker(message.body)) return;
+function classifyMarkedMessage(message: Message, context: AndroidContext): void {
   const uneditedBody = removeEditedMarker(message.body);
   if (uneditedBody !== null) Object.assign(message, { body: uneditedBody, isEdited: true });
   const content = readDeleted(message.body) ?? readPoll(message.body);
   if (content) Object.assign(message, content);
   else proposeMedia(message, context);
+}
+
+export interface AndroidClassifier {
+  /** Sets the kind and content of `message`, whose `body` is still the record's. */
+  classifyMessage(message: Message): void;
+  /** Classifies the messages whose marker words only the whole transcript confirms. */
+  finish(): void;
+}
+
+export function createAndroidClassifier({ findFile }: ContentOptions): AndroidClassifier {
+  const context = { findFile, attachedMarkers: createMarkerLearner(), omittedMarkers: createMarkerLearner() };
+  return {
+    classifyMessage(message) {
+      if (canHoldMarker(message.body)) classifyMarkedMessage(message, context);
+    },
+    finish() {
+      context.attachedMarkers.finish();
+      context.omittedMarkers.finish();
+    },
+  };
 }

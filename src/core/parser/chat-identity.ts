@@ -41,8 +41,11 @@ function toNameKey(name: string): string {
 
 /** Returns the chat name in the first of `fileNames` that has one of the messenger's forms. */
 export function readTemplateName(fileNames: readonly string[]): string | null {
-  const names = fileNames.map(toBaseName).flatMap((name) => FILE_NAME_PATTERNS.map((form) => form.exec(name)?.[1]));
-  return names.find(Boolean) ?? null;
+  for (const baseName of fileNames.filter((name) => PRODUCT_NAME_PATTERN.test(name)).map(toBaseName)) {
+    const name = FILE_NAME_PATTERNS.find((pattern) => pattern.test(baseName))?.exec(baseName)?.[1];
+    if (name) return name;
+  }
+  return null;
 }
 
 /** Returns the longest name of a sender that occurs in `baseName`, outside the product's name. */

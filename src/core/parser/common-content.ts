@@ -1,23 +1,31 @@
 import type { MediaFile, MediaType, Message } from '../chat/model';
 import { hasMarkAt, startsWithMark, stripMarks } from './direction-marks';
-import { ADMIN_DELETED_PREFIX, DELETED_MARKERS, EDITED_MARKERS, OMITTED_TYPE_PATTERNS } from './marker-words';
+import { ADMIN_DELETED_PREFIX, DELETED_MARKERS, EDITED_MARKERS, OMITTED_TYPE_STEMS } from './marker-words';
 import { getMediaType } from './media-names';
 
 /** Returns the file of the export that the transcript calls `fileName`. */
 export type FindFile = (fileName: string) => MediaFile | null;
+
+export interface ContentOptions {
+  findFile: FindFile;
+  hasDirectionMarks: boolean;
+}
 
 /** The fields of a message that its body decides. A missing field keeps its default. */
 export type MessageContent = Partial<Pick<Message, 'kind' | 'body' | 'isEdited' | 'media' | 'pollOptions'>>;
 
 const MAX_DELETED_BODY_LENGTH = 100;
 const DELETED_BODIES = new Set([...DELETED_MARKERS].flatMap((marker) => [marker, `${marker}.`, `${marker}。`]));
-const DELETED_START_CODES = new Set([...DELETED_MARKERS].map((marker) => marker.charCodeAt(0)));
+const ADMIN_DELETED_START_CODE = ADMIN_DELETED_PREFIX.charCodeAt(0);
 
-/** `body` has no marks. The test of its first character spares most text the cost of hashing. */
+/** The length and the first character of a text. Looking this up is several times faster than hashing the text. */
+const DELETED_SIGNATURES = new Set([...DELETED_BODIES].map((body) => body.length * 0x10000 + body.charCodeAt(0)));
+
+/** `body` has no marks. */
 export function isDeletedMarker(body: string): boolean {
-  return (
-    DELETED_START_CODES.has(body.charCodeAt(0)) && (DELETED_BODIES.has(body) || body.startsWith(ADMIN_DELETED_PREFIX))
-  );
+  const startCode = body.charCodeAt(0);
+  if (DELETED_SIGNATURES.has(body.length * 0x10000 + startCode) && DELETED_BODIES.has(body)) return true;
+  return startCode === ADMIN_DELETED_START_CODE && body.startsWith(ADMIN_DELETED_PREFIX);
 }
 
 export function splitFirstLine(text: string): [firstLine: string, otherLines: string] {
@@ -44,7 +52,8 @@ export function createAttachment(fileName: string, caption: string, findFile: Fi
 }
 
 export function getPlaceholderType(words: string): MediaType {
-  return OMITTED_TYPE_PATTERNS.find(([pattern]) => pattern.test(words))?.[1] ?? 'unknown';
+  const text = words.toLowerCase();
+  return OMITTED_TYPE_STEMS.find(([stems]) => stems.test(text))?.[1] ?? 'unknown';
 }
 
 export function createOmittedMedia(type: MediaType, caption: string, fileName: string | null = null): MessageContent {

@@ -1,7 +1,7 @@
 import { DATE_ORDERS, type DateOrder } from '../chat/model';
 import type { HeaderDate } from './header-date';
-import type { TranscriptRecord } from './header-reader';
 import { readMediaNameDate } from './media-names';
+import type { Header, TranscriptRecord } from './record';
 
 export interface DateOrderDecision {
   order: DateOrder;
@@ -42,7 +42,7 @@ function getLocaleOrder(locale: string): DateOrder {
 function listDateSpans(records: readonly TranscriptRecord[]): DateSpan[] {
   const spans: DateSpan[] = [];
   let span: DateSpan | undefined;
-  records.forEach(({ date }) => {
+  records.forEach(({ header: { date } }) => {
     if (span?.date === date) span.recordCount++;
     else spans.push((span = { date, recordCount: 1 }));
   });
@@ -50,7 +50,7 @@ function listDateSpans(records: readonly TranscriptRecord[]): DateSpan[] {
 }
 
 /** Only Korean, Basque and Nepali Android phones write a two-digit year first. */
-function listCandidateOrders({ date, hour }: TranscriptRecord, spans: DateSpan[], locale: string): DateOrder[] {
+function listCandidateOrders({ date, hour }: Header, spans: DateSpan[], locale: string): DateOrder[] {
   if (date.shape.startsWith('first')) return ['YMD'];
   if (date.shape.startsWith('last') || hour.family !== 'dash') return ['DMY', 'MDY'];
   if (KOREAN_PATTERN.test(hour.words)) return ['YMD'];
@@ -66,11 +66,11 @@ function countInvalidRecords(spans: DateSpan[], order: DateOrder): number {
 
 function countMediaNameMatches(records: readonly TranscriptRecord[], order: DateOrder): number {
   const sample = records.slice(0, MEDIA_SAMPLE_RECORD_COUNT);
-  return sample.filter(({ date, text }) => (readMediaNameDate(text) ?? NaN) === date.dayNumbers[order]).length;
+  return sample.filter(({ header, body }) => (readMediaNameDate(body) ?? NaN) === header.date.dayNumbers[order]).length;
 }
 
 function listDayNumbers(spans: DateSpan[], order: DateOrder): number[] {
-  return spans.flatMap(({ date }) => date.dayNumbers[order] ?? []);
+  return spans.map(({ date }) => date.dayNumbers[order]).filter((dayNumber) => dayNumber !== null);
 }
 
 /** A step of one day is normal: timestamps have no zone. */
@@ -92,7 +92,7 @@ function keepCheapest(orders: DateOrder[], getCost: (order: DateOrder) => number
 /** `records` is not empty, and its headers have one shape. */
 export function detectDateOrder(records: readonly TranscriptRecord[], hints: DateOrderHints): DateOrderDecision {
   const spans = listDateSpans(records);
-  let orders = records[0] ? listCandidateOrders(records[0], spans, hints.locale) : [];
+  let orders = records[0] ? listCandidateOrders(records[0].header, spans, hints.locale) : [];
   orders = keepCheapest(orders, (order) => countInvalidRecords(spans, order));
   orders = keepCheapest(orders, (order) => Number(hints.isWebExport && order !== 'MDY'));
   orders = keepCheapest(orders, (order) => -countMediaNameMatches(records, order));

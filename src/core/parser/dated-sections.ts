@@ -20,12 +20,15 @@ const MAX_INVALID_DATE_COUNT = 10;
 function mergeInvalidDates(records: RecordRun, { order, invalidCount }: DateOrderDecision): RecordRun {
   if (invalidCount === 0) return records;
   const [first, ...others] = records;
-  if (invalidCount > Math.min(MAX_INVALID_DATE_COUNT, records.length / 3) || first.date.dayNumbers[order] === null) {
+  if (
+    invalidCount > Math.min(MAX_INVALID_DATE_COUNT, records.length / 3) ||
+    first.header.date.dayNumbers[order] === null
+  ) {
     throw new AppError('transcriptDatesInvalid', `${invalidCount} of ${records.length} dates are not ${order}`);
   }
   const validRecords: RecordRun = [first];
   for (const record of others) {
-    if (record.date.dayNumbers[order] === null) appendAsContinuation(validRecords, [record]);
+    if (record.header.date.dayNumbers[order] === null) appendAsContinuation(validRecords, [record]);
     else validRecords.push(record);
   }
   return validRecords;
@@ -33,15 +36,15 @@ function mergeInvalidDates(records: RecordRun, { order, invalidCount }: DateOrde
 
 /** Unknown words are harmless on a 24-hour clock. On a 12-hour clock they hide which half of the day is meant. */
 function assertKnownClock(records: RecordRun): void {
-  const { clock, words } = records[0].hour;
-  if (clock === 'unknown' && records.every(({ hour }) => hour.value >= 1 && hour.value <= 12)) {
+  const { clock, words } = records[0].header.hour;
+  if (clock === 'unknown' && records.every(({ header: { hour } }) => hour.value >= 1 && hour.value <= 12)) {
     throw new AppError('transcriptDatesInvalid', `day period "${words}" is unknown`);
   }
 }
 
 /** An ambiguous section takes the order that another section with the same date shape proves. */
 function shareDateOrders(sections: DatedSection[], orderOverride: DateOrder | null): DatedSection[] {
-  const getDateShape = ({ records }: DatedSection) => records[0].date.shape;
+  const getDateShape = ({ records }: DatedSection) => records[0].header.date.shape;
   const provenSections = sections.filter(({ isAmbiguous, order }) => !isAmbiguous && order !== 'YMD');
   const provenOrders = new Map(provenSections.map((section) => [getDateShape(section), section.order]));
   return sections.map((section) => {
@@ -55,9 +58,9 @@ function shareDateOrders(sections: DatedSection[], orderOverride: DateOrder | nu
 /** Separates the real headers from pasted ones, then decides the date order from the real ones only. */
 export async function findDatedSections(transcript: ScannedTranscript, options: DatingOptions, signal: AbortSignal) {
   const sections: DatedSection[] = [];
-  for (const section of await splitIntoSections(transcript.records, options, signal)) {
+  for (const section of await splitIntoSections(transcript, options, signal)) {
     let { records } = section;
-    if (transcript.hasCarriageReturns && records[0].hour.family !== 'dash') {
+    if (transcript.hasCarriageReturns && records[0].header.hour.family !== 'dash') {
       records = await mergeUnterminatedRecords(records, options, signal);
     }
     assertKnownClock(records);

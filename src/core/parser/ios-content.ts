@@ -1,14 +1,9 @@
 import type { Message } from '../chat/model';
-import { readDeleted, removeEditedMarker, type FindFile, type MessageContent } from './common-content';
+import { readDeleted, removeEditedMarker, type ContentOptions, type MessageContent } from './common-content';
 import { findLastMarkIndex, startsWithMark, stripMarks } from './direction-marks';
 import { createIosPlaceholder, readIosAttachment, readIosPlaceholder, splitBracketedSuffix } from './ios-media';
 import { isEncryptionNotice, OMITTED_WORD_PATTERN } from './marker-words';
 import { readPoll } from './polls';
-
-export interface IosContext {
-  findFile: FindFile;
-  hasDirectionMarks: boolean;
-}
 
 const LOCATION_PATTERN = /https?:\/\/(?:maps\.google\.com|maps\.apple\.com|foursquare\.com)\//;
 const MIN_ENCRYPTION_NOTICE_LENGTH = 50;
@@ -32,7 +27,7 @@ function readUnmarkedContent({ body, index }: Message): MessageContent | null {
 }
 
 /** Removes an edited marker from the end of `message.body`. Returns the attachment that the body then ends in. */
-function readSuffixes(message: Message, isMediaRecord: boolean, context: IosContext): MessageContent | null {
+function readSuffixes(message: Message, isMediaRecord: boolean, context: ContentOptions): MessageContent | null {
   const suffix = splitBracketedSuffix(message.body);
   if (!suffix) return null;
   if (!suffix.isMarked && context.hasDirectionMarks && !isMediaRecord) return null;
@@ -47,14 +42,20 @@ function readSuffixes(message: Message, isMediaRecord: boolean, context: IosCont
   return readSuffixes(message, isMediaRecord, context);
 }
 
-/** Sets the kind and content of `message`, whose `body` is still the record's. */
-export function classifyIosMessage(message: Message, isMediaRecord: boolean, context: IosContext): void {
-  const { body } = message;
-  const isOrdinaryText = context.hasDirectionMarks && !isMediaRecord && !body.endsWith('>') && !startsWithMark(body);
-  if (isOrdinaryText) return;
+function classifyMarkedMessage(message: Message, isMediaRecord: boolean, context: ContentOptions): void {
   const content =
     readSuffixes(message, isMediaRecord, context) ??
     (context.hasDirectionMarks ? readMarkedContent(message.body, isMediaRecord) : readUnmarkedContent(message));
   // The messenger never edits its own lines, so an edited body was typed even when it starts with a mark.
   if (content && !(content.kind === 'system' && message.isEdited)) Object.assign(message, content);
+}
+
+/** The returned function sets the kind and content of `message`, whose `body` is still the record's. */
+export function createIosClassifier(options: ContentOptions): (message: Message, isMediaRecord: boolean) => void {
+  const { hasDirectionMarks } = options;
+  return (message, isMediaRecord) => {
+    const { body } = message;
+    const canHoldMarker = isMediaRecord || !hasDirectionMarks || body.endsWith('>') || startsWithMark(body);
+    if (canHoldMarker) classifyMarkedMessage(message, isMediaRecord, options);
+  };
 }

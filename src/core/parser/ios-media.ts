@@ -12,7 +12,7 @@ const MAX_MARKER_LENGTH = 320;
 const NAME_PREFIX_PATTERN = /^\d{8}-/;
 
 /** ` • 12 pages`, after a document's title. */
-const PAGE_COUNT_PATTERN = /\s•\s[\u200e\u200f]?(?:\S{1,16}\s)?\p{Nd}[^•\n]{0,24}$/u;
+const PAGE_COUNT_PATTERN = /\s•\s(?:[\u200e\u200f]|\d{1,5} )[^•\n]{1,32}$/;
 
 /** A body that ends in `<words>`. */
 export interface BracketedSuffix {
@@ -47,11 +47,9 @@ export function readIosAttachment(suffix: BracketedSuffix, findFile: FindFile): 
     return hasExtension(title) && findFile(title) ? createAttachment(title, '', findFile) : null;
   }
   if (!suffix.isMarked && !NAME_PREFIX_PATTERN.test(fileName) && !findFile(fileName)) return null;
-  const text = suffix.text.replace(PAGE_COUNT_PATTERN, (pageCount) =>
-    /\.pdf$/i.test(fileName) || findLastMarkIndex(pageCount) >= 0 ? '' : pageCount,
-  );
-  const isTitle = text !== '' && isRepeatedName(stripMarks(text), fileName.replace(NAME_PREFIX_PATTERN, ''));
-  return createAttachment(fileName, isTitle ? '' : text, findFile);
+  const title = stripMarks(suffix.text.replace(PAGE_COUNT_PATTERN, ''));
+  const isTitle = title !== '' && isRepeatedName(title, fileName.replace(NAME_PREFIX_PATTERN, ''));
+  return createAttachment(fileName, isTitle ? '' : suffix.text, findFile);
 }
 
 /** `text` precedes the placeholder `words`. It is a caption, or a document's title and page count. */

@@ -1,43 +1,20 @@
 import type { DateOrder, ExportPlatform, Message, Participant, WallClockTime } from '../chat/model';
-import { classifyAndroidMessage } from './android-content';
+import { createAndroidClassifier } from './android-content';
 import { toCalendarDate } from './calendar';
-import type { FindFile } from './common-content';
-import { hasMarkAt } from './direction-marks';
+import type { ContentOptions } from './common-content';
 import type { HeaderDate } from './header-date';
-import type { HeaderHour } from './header-hour';
-import type { TranscriptRecord } from './header-reader';
-import { classifyIosMessage } from './ios-content';
-import { closesQuotation, findLabelEnd, hasUnclosedQuotation, isNoticeLabel, toDisplayName } from './labels';
-import { createMarkerLearner } from './marker-learner';
+import { createIosClassifier } from './ios-content';
+import { closesQuotation } from './labels';
 import { memoize } from './memoize';
 import { createParticipant } from './participants';
+import { getRecordContent, type Header, type TranscriptRecord } from './record';
 import { classifyWebMessage, WEB_SYSTEM_PREFIX } from './web-content';
 
-export interface MessageBuilderOptions {
-  findFile: FindFile;
-  hasDirectionMarks: boolean;
-  /** A name that contains `: `, so that `findLabelEnd` would cut it short. */
-  labelWithColon: string | null;
-}
-
 export interface MessageBuilder {
+  /** Each date of `records` is valid in `order`. */
   addRecords(records: TranscriptRecord[], order: DateOrder, platform: ExportPlatform): void;
-  /** Adds undated text as a system line. */
-  addNotice(text: string, sentAt: WallClockTime): void;
+  addSystemLine(text: string, sentAt: WallClockTime): void;
   finish(): { messages: Message[]; participants: Participant[] };
-}
-
-interface Label {
-  displayName: string;
-  hasUnclosedQuotation: boolean;
-  /** Set by the first message with this label that is no system line. */
-  participant: Participant | null;
-}
-
-function parseLabel(text: string): Label | null {
-  const displayName = toDisplayName(text);
-  if (displayName === '' || isNoticeLabel(text)) return null;
-  return { displayName, hasUnclosedQuotation: hasUnclosedQuotation(displayName), participant: null };
 }
 
 function createMessage(index: number, sentAt: WallClockTime, body: string): Message {
@@ -46,7 +23,7 @@ function createMessage(index: number, sentAt: WallClockTime, body: string): Mess
     sentAt,
     senderId: null,
     kind: 'text',
-    body,
+    body: body.trimEnd(),
     isForwarded: false,
     isEdited: false,
     replyToIndex: null,
@@ -58,25 +35,26 @@ function createMessage(index: number, sentAt: WallClockTime, body: string): Mess
 
 /** The returned function formats a date and an hour only when they differ from the previous ones. */
 export function createTimeFormatter(order: DateOrder): (record: TranscriptRecord) => WallClockTime {
+  let currentHeader: Header | null = null;
   let currentDate: HeaderDate | null = null;
-  let currentHour: HeaderHour | null = null;
   let dateText = '';
   let dateAndHourText = '';
-  return ({ date, hour, minutes }) => {
-    if (date !== currentDate) dateText = toCalendarDate(date.dayNumbers[order] ?? NaN);
-    if (date !== currentDate || hour !== currentHour) dateAndHourText = dateText + hour.isoText;
-    currentDate = date;
-    currentHour = hour;
-    return dateAndHourText + minutes;
+  return ({ header, minutes }) => {
+    if (header !== currentHeader) {
+      if (header.date !== currentDate) dateText = toCalendarDate(header.date.dayNumbers[order] ?? NaN);
+      dateAndHourText = dateText + header.hour.isoText;
+      currentHeader = header;
+      currentDate = header.date;
+    }
+    return dateAndHourText + minutes.isoText;
   };
 }
 
-export function createMessageBuilder(options: MessageBuilderOptions): MessageBuilder {
+export function createMessageBuilder(options: ContentOptions): MessageBuilder {
   const messages: Message[] = [];
   const participants: Participant[] = [];
-  const getLabel = memoize(parseLabel);
-  const context = { ...options, attachedMarkers: createMarkerLearner(), omittedMarkers: createMarkerLearner() };
-  const knownPrefix = options.labelWithColon && `${options.labelWithColon}:`;
+  const android = createAndroidClassifier(options);
+  const classifyIosMessage = createIosClassifier(options);
 
   const getParticipant = memoize((displayName) => {
     const participant = createParticipant(displayName, participants.length);
@@ -84,31 +62,29 @@ export function createMessageBuilder(options: MessageBuilderOptions): MessageBui
     return participant;
   });
 
-  function addNotice(text: string, sentAt: WallClockTime): void {
-    const message = createMessage(messages.length, sentAt, text.trimEnd());
+  function addSystemLine(text: string, sentAt: WallClockTime): void {
+    const message = createMessage(messages.length, sentAt, text);
     message.kind = 'system';
     messages.push(message);
   }
 
-  function addRecord({ text, headerLength }: TranscriptRecord, sentAt: WallClockTime, platform: ExportPlatform): void {
-    if (platform === 'web' && text.startsWith(WEB_SYSTEM_PREFIX, headerLength)) {
-      return addNotice(text.slice(headerLength + WEB_SYSTEM_PREFIX.length), sentAt);
+  function addRecord(record: TranscriptRecord, sentAt: WallClockTime, platform: ExportPlatform): void {
+    const { label, body } = record;
+    if (platform === 'web' && (label?.text ?? body).startsWith(WEB_SYSTEM_PREFIX)) {
+      return addSystemLine(getRecordContent(record).slice(WEB_SYSTEM_PREFIX.length), sentAt);
     }
-    const hasKnownLabel = knownPrefix && text.startsWith(knownPrefix, headerLength);
-    const labelEnd = hasKnownLabel ? headerLength + knownPrefix.length - 1 : findLabelEnd(text, headerLength);
-    const label = labelEnd < 0 ? null : getLabel(text.slice(headerLength, labelEnd));
-    const body = text.slice(labelEnd + (text[labelEnd + 1] === ' ' ? 2 : 1)).trimEnd();
-    if (!label || (label.hasUnclosedQuotation && closesQuotation(body)))
-      return addNotice(text.slice(headerLength), sentAt);
+    if (!label || (label.hasUnclosedQuotation && closesQuotation(body))) {
+      return addSystemLine(getRecordContent(record), sentAt);
+    }
 
     const message = createMessage(messages.length, sentAt, body);
     messages.push(message);
-    if (platform === 'android') classifyAndroidMessage(message, context);
-    else if (platform === 'ios') classifyIosMessage(message, hasMarkAt(text, 0), context);
+    if (platform === 'android') android.classifyMessage(message);
+    else if (platform === 'ios') classifyIosMessage(message, record.header.isMarked);
     else classifyWebMessage(message);
     if (message.kind === 'system') return;
 
-    const participant = (label.participant ??= getParticipant(label.displayName));
+    const participant = getParticipant(label.displayName);
     participant.messageCount++;
     message.senderId = participant.id;
   }
@@ -118,10 +94,9 @@ export function createMessageBuilder(options: MessageBuilderOptions): MessageBui
       const formatTime = createTimeFormatter(order);
       records.forEach((record) => addRecord(record, formatTime(record), platform));
     },
-    addNotice,
+    addSystemLine,
     finish() {
-      context.attachedMarkers.finish();
-      context.omittedMarkers.finish();
+      android.finish();
       return { messages, participants };
     },
   };

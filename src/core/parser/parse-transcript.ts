@@ -5,10 +5,12 @@ import { forEachBatch } from './batches';
 import { identifyChat, readTemplateName } from './chat-identity';
 import type { FindFile } from './common-content';
 import { findDatedSections, type DatedSection } from './dated-sections';
-import { hasHeaderForm, type TranscriptRecord } from './header-reader';
-import { readNoticeLabel, toDisplayName } from './labels';
+import { matchHeader } from './header-patterns';
+import { applyLabelWithColon, readNoticeLabel } from './known-labels';
+import { toDisplayName } from './labels';
 import { isEncryptionNotice } from './marker-words';
 import { createMessageBuilder, createTimeFormatter } from './message-builder';
+import type { TranscriptRecord } from './record';
 import type { ScannedTranscript } from './record-scanner';
 import { applyMarkdown, readMarkdownChatName } from './web-markdown';
 
@@ -29,7 +31,7 @@ const MAX_TITLE_LINE_COUNT = 5;
 /** A time, then a label: the start of a message whose header the parser cannot date. */
 const UNDATED_MESSAGE_PATTERN = /^[\u200e\u200f]?\[?\d[^\n]{0,24}\d[:.]\d\d[^\n]{1,80}: /;
 
-function getPlatform({ hour }: TranscriptRecord, isWebExport: boolean): ExportPlatform {
+function getPlatform({ header: { hour } }: TranscriptRecord, isWebExport: boolean): ExportPlatform {
   if (hour.family === 'dash') return 'android';
   const isCopiedFromWeb = hour.family === 'bracket' && hour.isBeforeDate && !hour.hasSeconds;
   return isWebExport || isCopiedFromWeb ? 'web' : 'ios';
@@ -39,8 +41,7 @@ function getPlatform({ hour }: TranscriptRecord, isWebExport: boolean): ExportPl
 function hasMessageText(preamble: string): boolean {
   const lines = preamble.split('\n').filter((line) => line.trim() !== '');
   return (
-    lines.length > MAX_TITLE_LINE_COUNT ||
-    lines.some((line) => hasHeaderForm(line) || UNDATED_MESSAGE_PATTERN.test(line))
+    lines.length > MAX_TITLE_LINE_COUNT || lines.some((line) => matchHeader(line) || UNDATED_MESSAGE_PATTERN.test(line))
   );
 }
 
@@ -49,7 +50,7 @@ function chooseLongerSection(first: DatedSection, second: DatedSection): DatedSe
 }
 
 function createEmptyTranscriptError(preamble: string): AppError {
-  return preamble.split('\n', MAX_TITLE_LINE_COUNT).some(hasHeaderForm)
+  return preamble.split('\n', MAX_TITLE_LINE_COUNT).some(matchHeader)
     ? new AppError('transcriptDatesInvalid', 'no header has a possible date and time')
     : new AppError('transcriptWithoutMessages', 'no line starts with a header');
 }
@@ -61,16 +62,18 @@ export async function parseTranscript(
   { signal, onProgress }: Task<number>,
 ): Promise<Chat> {
   const { preamble, records } = transcript;
-  const isWebExport = records[0]?.hour.family === 'bracket' && (markdown !== null || isEncryptionNotice(preamble));
+  const isWebExport =
+    records[0]?.header.hour.family === 'bracket' && (markdown !== null || isEncryptionNotice(preamble));
   const sections = await findDatedSections(transcript, { locale, isWebExport, dateOrder }, signal);
   const [firstSection] = sections;
   if (!firstSection) throw createEmptyTranscriptError(preamble);
 
   const [firstRecord] = firstSection.records;
   const noticeLabel = getPlatform(firstRecord, isWebExport) === 'ios' ? readNoticeLabel(firstRecord) : null;
-  const labelWithColon = [noticeLabel, readTemplateName(fileNames)].find((name) => name?.includes(': ')) ?? null;
-  const builder = createMessageBuilder({ findFile, hasDirectionMarks: transcript.hasDirectionMarks, labelWithColon });
-  if (hasMessageText(preamble)) builder.addNotice(preamble, createTimeFormatter(firstSection.order)(firstRecord));
+  const nameWithColon = [noticeLabel, readTemplateName(fileNames)].find((name) => name?.includes(': '));
+  if (nameWithColon) await applyLabelWithColon(records, nameWithColon, signal);
+  const builder = createMessageBuilder({ findFile, hasDirectionMarks: transcript.hasDirectionMarks });
+  if (hasMessageText(preamble)) builder.addSystemLine(preamble, createTimeFormatter(firstSection.order)(firstRecord));
 
   let builtCount = 0;
   for (const section of sections) {
@@ -91,7 +94,7 @@ export async function parseTranscript(
     platform,
     dateOrder: mainSection.order,
     isDateOrderAmbiguous: mainSection.isAmbiguous,
-    hasSeconds: sections.every((section) => section.records[0].hour.hasSeconds),
+    hasSeconds: sections.every((section) => section.records[0].header.hour.hasSeconds),
     participants,
     messages,
   };

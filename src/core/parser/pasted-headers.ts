@@ -1,11 +1,11 @@
 import type { DateOrder } from '../chat/model';
 import { forEachBatch } from './batches';
 import { detectDateOrder, type DateOrderHints } from './date-order';
-import type { TranscriptRecord } from './header-reader';
-import { findLabelEnd } from './labels';
-import { memoize } from './memoize';
 import { isEncryptionNotice } from './marker-words';
-import { appendAll, appendAsContinuation, groupIntoRuns, type RecordRun } from './record-runs';
+import { memoize } from './memoize';
+import type { TranscriptRecord } from './record';
+import { appendAll, appendAsContinuation, groupIntoRuns, isRun, type RecordRun } from './record-runs';
+import type { ScannedTranscript } from './record-scanner';
 
 /** Consecutive real records whose headers have one shape. An unedited export is one section. */
 export interface Section {
@@ -24,33 +24,31 @@ const SENDER_WINDOW_RECORD_COUNT = 200;
 
 type GetTime = (record: TranscriptRecord) => number;
 
-function hasSameShape({ date, hour }: TranscriptRecord, other: TranscriptRecord): boolean {
+function hasSameShape({ header: first }: TranscriptRecord, { header: second }: TranscriptRecord): boolean {
+  if (first === second) return true;
   return (
-    (date === other.date || date.shape === other.date.shape) &&
-    (hour === other.hour || (hour.shape === other.hour.shape && hour.clock === other.hour.clock))
+    first.date.shape === second.date.shape &&
+    first.hour.shape === second.hour.shape &&
+    first.hour.clock === second.hour.clock
   );
 }
 
-function getShape({ date, hour }: TranscriptRecord): string {
+function getShape({ header: { date, hour } }: TranscriptRecord): string {
   return `${date.shape}|${hour.shape}|${hour.clock}`;
 }
 
-function getLabel({ text, headerLength }: TranscriptRecord): string {
-  return text.slice(headerLength, Math.max(findLabelEnd(text, headerLength), 0));
-}
-
 /** Returns NaN for a date that is impossible in `order`, so that every comparison fails. */
-function getMinuteNumber({ date, hour, minutes }: TranscriptRecord, order: DateOrder): number {
-  return ((date.dayNumbers[order] ?? NaN) * 24 + hour.value) * 60 + parseInt(minutes, 10);
+function getMinuteNumber({ header: { date, hour }, minutes }: TranscriptRecord, order: DateOrder): number {
+  return ((date.dayNumbers[order] ?? NaN) * 24 + hour.value) * 60 + parseInt(minutes.isoText, 10);
 }
 
 function exceedsMessageLength(run: RecordRun): boolean {
-  return run.reduce((length, { text }) => length + text.length, 0) > MAX_MESSAGE_LENGTH;
+  return run.reduce((length, { body }) => length + body.length, 0) > MAX_MESSAGE_LENGTH;
 }
 
 function sharesSender(run: RecordRun, earlierRecords: RecordRun): boolean {
-  const labels = new Set(earlierRecords.slice(-SENDER_WINDOW_RECORD_COUNT).map(getLabel));
-  return run.some((record) => getLabel(record) !== '' && labels.has(getLabel(record)));
+  const labels = new Set(earlierRecords.slice(-SENDER_WINDOW_RECORD_COUNT).map(({ label }) => label));
+  return run.some(({ label }) => label && labels.has(label));
 }
 
 /** Pasted lines are older than the message that holds them. Real ones lie between their neighbours. */
@@ -71,17 +69,22 @@ function createTimeReader(runs: RecordRun[], hints: DateOrderHints): GetTime {
  * Splits `records` where the header shape changes for good, as in concatenated exports. Any other header of a foreign
  * shape becomes a continuation line.
  */
-export async function splitIntoSections(records: TranscriptRecord[], hints: DateOrderHints, signal: AbortSignal) {
+export async function splitIntoSections(
+  { records, hasOneShape }: ScannedTranscript,
+  hints: DateOrderHints,
+  signal: AbortSignal,
+): Promise<Section[]> {
+  if (hasOneShape && isRun(records)) return [{ shape: getShape(records[0]), records }];
   const runs = await groupIntoRuns(records, hasSameShape, signal);
   const getTime = createTimeReader(runs, hints);
   const lastRunsByShape = new Map(runs.map((run, index) => [getShape(run[0]), index]));
   const sections: Section[] = [];
 
   function startsSection(run: RecordRun, runIndex: number, section: Section): boolean {
-    const isHostWithoutSender = getLabel(section.records.at(-1) ?? section.records[0]) === '';
+    const isHostWithoutSender = !section.records.at(-1)?.label;
     if (exceedsMessageLength(run) || (isHostWithoutSender && run.length > 1)) return true;
     const doesShapeReturn = (lastRunsByShape.get(section.shape) ?? 0) > runIndex;
-    if (!doesShapeReturn && (run.length >= LONG_RUN_RECORD_COUNT || isEncryptionNotice(run[0].text))) return true;
+    if (!doesShapeReturn && (run.length >= LONG_RUN_RECORD_COUNT || isEncryptionNotice(run[0].body))) return true;
     const nextRun = doesShapeReturn ? runs[runIndex + 1] : undefined;
     return run.length > 1 && fitsTimeline(run, section.records, nextRun, getTime) && sharesSender(run, section.records);
   }

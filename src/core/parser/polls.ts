@@ -5,8 +5,7 @@ import { stripMarks } from './direction-marks';
 
 const MIN_OPTION_COUNT = 2;
 
-/** The messenger writes its keywords in capitals, where the script has them. */
-const TITLE_PATTERN = /^[^\p{Ll}\d:：]{1,24}[:：]$/u;
+const TITLE_PATTERN = /^[^\d:：]{1,24}[:：]$/;
 const OPTION_PREFIX_PATTERN = /^[^:：]{1,24}[:：]/;
 const VOTES_PATTERN = /[(（]([^\d()]{0,24})(\d[\d,. \u00a0\u202f]{0,8})([^\d()]{0,24})[)）]$/;
 
@@ -18,10 +17,11 @@ function parseOption(line: string, prefix: string): PollOption | null {
 
 /** Reads `POLL:`, a question and `OPTION: label (2 votes)` lines, in any language. */
 export function readPoll(body: string): MessageContent | null {
-  if (!body.endsWith(')') && !body.endsWith('）')) return null;
+  if (!(body.endsWith(')') || body.endsWith('）')) || !body.includes('\n')) return null;
   const [title = '', ...lines] = stripMarks(body).split('\n');
   const prefix = OPTION_PREFIX_PATTERN.exec(lines.at(-1) ?? '')?.[0];
-  if (!prefix || !TITLE_PATTERN.test(title.trim())) return null;
+  // The messenger writes its keywords in capitals, where the script has them.
+  if (!prefix || !TITLE_PATTERN.test(title.trim()) || title !== title.toUpperCase()) return null;
 
   const options = lines.map((line) => parseOption(line.trimEnd(), prefix));
   const questionLineCount = lines.findLastIndex((line, index) => !options[index] && line.trim() !== '') + 1;

@@ -1,12 +1,13 @@
 import { forEachBatch } from './batches';
-import type { TranscriptRecord } from './header-reader';
+import { getRecordText, type TranscriptRecord } from './record';
 
 /** One or more consecutive records. */
 export type RecordRun = [TranscriptRecord, ...TranscriptRecord[]];
 
+/** Starts a run wherever `isSameRun` is false for two neighbours. */
 export async function groupIntoRuns(
   records: readonly TranscriptRecord[],
-  isSameRun: (first: TranscriptRecord, second: TranscriptRecord) => boolean,
+  isSameRun: (previous: TranscriptRecord, record: TranscriptRecord) => boolean,
   signal: AbortSignal,
 ): Promise<RecordRun[]> {
   const runs: RecordRun[] = [];
@@ -22,6 +23,10 @@ export async function groupIntoRuns(
   return runs;
 }
 
+export function isRun(records: TranscriptRecord[]): records is RecordRun {
+  return records.length > 0;
+}
+
 /** `push(...run)` would exceed the engine's argument limit on a long run. */
 export function appendAll(records: TranscriptRecord[], run: RecordRun): void {
   run.forEach((record) => records.push(record));
@@ -30,5 +35,5 @@ export function appendAll(records: TranscriptRecord[], run: RecordRun): void {
 /** Adds the text of `run`, headers included, to the last of `records`. */
 export function appendAsContinuation(records: RecordRun, run: RecordRun): void {
   const host = records.at(-1) ?? records[0];
-  for (const { text } of run) host.text += `\n${text}`;
+  for (const record of run) host.body += `\n${getRecordText(record)}`;
 }

@@ -1,11 +1,14 @@
 import { resolveEmptyDayPeriods } from './header-hour';
-import { createHeaderReader, type TranscriptRecord } from './header-reader';
+import type { TranscriptRecord } from './record';
+import { createRecordReader } from './record-reader';
 
 export interface ScannedTranscript {
   /** The text before the first header. */
   preamble: string;
   /** Includes the headers that users pasted into their messages. */
   records: TranscriptRecord[];
+  /** True when no header differs in shape from another. */
+  hasOneShape: boolean;
   hasCarriageReturns: boolean;
   /** False for an iPhone export whose marks an editor removed. It is not determined for Android exports. */
   hasDirectionMarks: boolean;
@@ -20,9 +23,9 @@ export interface RecordScanner {
 
 /** Splits a transcript into records, slice by slice, so that its whole text is never one string. */
 export function createRecordScanner(): RecordScanner {
-  const { readHeader, hours } = createHeaderReader();
+  const { readRecord, hours, dateShapes } = createRecordReader();
   const records: TranscriptRecord[] = [];
-  const preamble = { text: '' };
+  const preamble = { body: '' };
   let currentRecord = preamble;
   let partialLine = '';
   let lineCount = 0;
@@ -31,12 +34,12 @@ export function createRecordScanner(): RecordScanner {
   let hasDirectionMarks = false;
 
   function addLine(line: string, endsInCarriageReturn: boolean): void {
-    const record = readHeader(line, followsBareLineFeed);
+    const record = readRecord(line, followsBareLineFeed);
     if (record) {
       records.push(record);
       currentRecord = record;
     } else {
-      currentRecord.text += `\n${line}`;
+      currentRecord.body += `\n${line}`;
     }
     // A blank line that an editor inserted after a CRLF does not undo that terminator.
     if (line !== '' || endsInCarriageReturn) followsBareLineFeed = !endsInCarriageReturn;
@@ -59,14 +62,15 @@ export function createRecordScanner(): RecordScanner {
       partialLine = lines.pop() ?? '';
       lineCount += lines.length;
       lines.forEach(hasCarriageReturns ? addLineWithCarriageReturns : (line) => addLine(line, false));
-      const isAndroid = records.at(-1)?.hour.family === 'dash';
+      const isAndroid = records.at(-1)?.header.hour.family === 'dash';
       if (!isAndroid) hasDirectionMarks ||= text.includes('\u200e') || text.includes('\u200f');
     },
     getLineCount: () => lineCount,
     finish() {
       addLineWithCarriageReturns(partialLine);
       resolveEmptyDayPeriods(hours);
-      return { preamble: preamble.text.trim(), records, hasCarriageReturns, hasDirectionMarks };
+      const hasOneShape = dateShapes.size === 1 && new Set(hours.map(({ shape, clock }) => shape + clock)).size === 1;
+      return { preamble: preamble.body.trim(), records, hasOneShape, hasCarriageReturns, hasDirectionMarks };
     },
   };
 }
