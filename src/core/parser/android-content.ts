@@ -8,6 +8,7 @@ import {
   splitFirstLine,
   type ContentOptions,
   type FindFile,
+  type MessageClassifier,
 } from './common-content';
 import { stripMarks } from './direction-marks';
 import { createMarkerLearner, type MarkerLearner } from './marker-learner';
@@ -36,6 +37,8 @@ interface AttachmentLine {
 const MAX_MARKER_LINE_LENGTH = 320;
 const LEADING_MARKER_PATTERN = /^\(([^()]+)\) (.+)$/;
 const PLACEHOLDER_PATTERN = /^<([^<>\d=/]{4,80})>$/;
+
+const OMITTED_BODIES = new Set([...OMITTED_MARKERS].map((marker) => `<${marker}>`));
 
 const toCodeSet = (characters: string) => new Set([...characters].map((character) => character.charCodeAt(0)));
 
@@ -72,13 +75,10 @@ function proposeMedia(message: Message, { findFile, attachedMarkers, omittedMark
 
   const placeholder = PLACEHOLDER_PATTERN.exec(line)?.[1];
   if (placeholder) {
-    const isKnown = OMITTED_MARKERS.has(placeholder);
-    const isEvidence = isKnown || MEDIA_STEM_PATTERN.test(placeholder) || /[^ -~]/.test(placeholder);
-    omittedMarkers.propose(message, createOmittedMedia('unknown', caption), {
-      marker: placeholder,
-      isKnown,
-      isEvidence,
-    });
+    const content = createOmittedMedia('unknown', caption);
+    const isEvidence = MEDIA_STEM_PATTERN.test(placeholder) || /[^ -~]/.test(placeholder);
+    if (OMITTED_MARKERS.has(placeholder)) omittedMarkers.applyKnown(message, content);
+    else omittedMarkers.propose(message, content, placeholder, isEvidence);
     return;
   }
 
@@ -86,21 +86,15 @@ function proposeMedia(message: Message, { findFile, attachedMarkers, omittedMark
   if (!attachment) return;
   const { fileName, marker, isKnown } = attachment;
   const content = createAttachment(fileName, removeRepeatedName(caption, fileName), findFile);
+  if (isKnown) return attachedMarkers.applyKnown(message, content);
   const isEvidence = Boolean(content.media?.file) || isGeneratedAndroidName(fileName) || fileName.endsWith('.vcf');
-  attachedMarkers.propose(message, content, { marker, isKnown, isEvidence });
-}
-
-/** A cheap test that spares ordinary text the work of classification. */
-function canHoldMarker(body: string): boolean {
-  return (
-    MARKER_END_CODES.has(body.charCodeAt(body.length - 1)) ||
-    MARKER_START_CODES.has(body.charCodeAt(0)) ||
-    body.includes('\n') ||
-    isDeletedMarker(body)
-  );
+  attachedMarkers.propose(message, content, marker, isEvidence);
 }
 
 function classifyMarkedMessage(message: Message, context: AndroidContext): void {
+  if (OMITTED_BODIES.has(message.body)) {
+    return context.omittedMarkers.applyKnown(message, createOmittedMedia('unknown', ''));
+  }
   const uneditedBody = removeEditedMarker(message.body);
   if (uneditedBody !== null) Object.assign(message, { body: uneditedBody, isEdited: true });
   const content = readDeleted(message.body) ?? readPoll(message.body);
@@ -109,8 +103,7 @@ function classifyMarkedMessage(message: Message, context: AndroidContext): void 
 }
 
 export interface AndroidClassifier {
-  /** Sets the kind and content of `message`, whose `body` is still the record's. */
-  classifyMessage(message: Message): void;
+  classifyMessage: MessageClassifier;
   /** Classifies the messages whose marker words only the whole transcript confirms. */
   finish(): void;
 }
@@ -119,7 +112,14 @@ export function createAndroidClassifier({ findFile }: ContentOptions): AndroidCl
   const context = { findFile, attachedMarkers: createMarkerLearner(), omittedMarkers: createMarkerLearner() };
   return {
     classifyMessage(message) {
-      if (canHoldMarker(message.body)) classifyMarkedMessage(message, context);
+      // This test spares ordinary text the work of classification.
+      const { body } = message;
+      const canHoldMarker =
+        MARKER_END_CODES.has(body.charCodeAt(body.length - 1)) ||
+        MARKER_START_CODES.has(body.charCodeAt(0)) ||
+        body.includes('\n') ||
+        isDeletedMarker(body);
+      if (canHoldMarker) classifyMarkedMessage(message, context);
     },
     finish() {
       context.attachedMarkers.finish();

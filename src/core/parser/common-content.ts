@@ -2,6 +2,7 @@ import type { MediaFile, MediaType, Message } from '../chat/model';
 import { hasMarkAt, startsWithMark, stripMarks } from './direction-marks';
 import { ADMIN_DELETED_PREFIX, DELETED_MARKERS, EDITED_MARKERS, OMITTED_TYPE_STEMS } from './marker-words';
 import { getMediaType } from './media-names';
+import type { Header } from './record';
 
 /** Returns the file of the export that the transcript calls `fileName`. */
 export type FindFile = (fileName: string) => MediaFile | null;
@@ -10,6 +11,9 @@ export interface ContentOptions {
   findFile: FindFile;
   hasDirectionMarks: boolean;
 }
+
+/** Sets the kind and content of `message`, whose `body` is still the record's. */
+export type MessageClassifier = (message: Message, header: Header) => void;
 
 /** The fields of a message that its body decides. A missing field keeps its default. */
 export type MessageContent = Partial<Pick<Message, 'kind' | 'body' | 'isEdited' | 'media' | 'pollOptions'>>;

@@ -1,11 +1,21 @@
-import type { Message } from '../chat/model';
-import { readDeleted, removeEditedMarker, type ContentOptions, type MessageContent } from './common-content';
+import type { MediaType, Message } from '../chat/model';
+import {
+  createOmittedMedia,
+  readDeleted,
+  removeEditedMarker,
+  type ContentOptions,
+  type MessageClassifier,
+  type MessageContent,
+} from './common-content';
 import { findLastMarkIndex, startsWithMark, stripMarks } from './direction-marks';
 import { createIosPlaceholder, readIosAttachment, readIosPlaceholder, splitBracketedSuffix } from './ios-media';
 import { isEncryptionNotice, OMITTED_WORD_PATTERN } from './marker-words';
+import { memoize } from './memoize';
 import { readPoll } from './polls';
 
 const LOCATION_PATTERN = /https?:\/\/(?:maps\.google\.com|maps\.apple\.com|foursquare\.com)\//;
+const MARK_CODES = new Set([0x200e, 0x200f, 0x202b]);
+const MAX_PLACEHOLDER_LENGTH = 40;
 const MIN_ENCRYPTION_NOTICE_LENGTH = 50;
 
 /** `isMediaRecord` is true when a mark precedes the header. */
@@ -50,12 +60,22 @@ function classifyMarkedMessage(message: Message, isMediaRecord: boolean, context
   if (content && !(content.kind === 'system' && message.isEdited)) Object.assign(message, content);
 }
 
-/** The returned function sets the kind and content of `message`, whose `body` is still the record's. */
-export function createIosClassifier(options: ContentOptions): (message: Message, isMediaRecord: boolean) => void {
+/** Returns the type of a body that is only a mark and a placeholder. */
+function readPlaceholderType(body: string): MediaType | null {
+  const content = body.endsWith('>') ? null : readMarkedContent(body, true);
+  return content?.body === '' && content.media?.fileName === null ? content.media.type : null;
+}
+
+export function createIosClassifier(options: ContentOptions): MessageClassifier {
   const { hasDirectionMarks } = options;
-  return (message, isMediaRecord) => {
+  const getPlaceholderType = memoize(readPlaceholderType);
+  return (message, { isMarked }) => {
     const { body } = message;
-    const canHoldMarker = isMediaRecord || !hasDirectionMarks || body.endsWith('>') || startsWithMark(body);
-    if (canHoldMarker) classifyMarkedMessage(message, isMediaRecord, options);
+    // This test spares ordinary text the work of classification.
+    const isOrdinaryText = hasDirectionMarks && !isMarked && !body.endsWith('>') && !MARK_CODES.has(body.charCodeAt(0));
+    if (isOrdinaryText) return;
+    const type = isMarked && body.length <= MAX_PLACEHOLDER_LENGTH ? getPlaceholderType(body) : null;
+    if (type) Object.assign(message, createOmittedMedia(type, ''));
+    else classifyMarkedMessage(message, isMarked, options);
   };
 }

@@ -1,3 +1,4 @@
+import type { Participant } from '../chat/model';
 import { startsWithMark, stripMarks } from './direction-marks';
 
 /** The name between a header and a body. Records with the same label text share one object. */
@@ -7,6 +8,8 @@ export interface Label {
   displayName: string;
   /** True for `Ana created group "Trip: `. */
   hasUnclosedQuotation: boolean;
+  /** Set by the first message with this label that is no system line. */
+  participant: Participant | null;
 }
 
 const MAX_LABEL_LENGTH = 256;
@@ -15,16 +18,16 @@ const QUOTATION_MARK_PATTERN = /["“”„«»「」]/g;
 /** Android notices whose wording has a colon: event changes, and additions and removals in Hungarian and Polish. */
 const NOTICE_LABEL_PATTERN = /^🗓\uFE0F? \S|(?:Hozzáadtad?|hozzáadta|[Ee]ltávolítottad?) őt$|^(?:Doda|Usun[ąę])ł[ae]ś$/;
 
-/** Returns the index after the label at `start` of `line`, or `start` when there is no label. */
-export function findBodyStart(line: string, start: number): number {
-  let index = line.indexOf(':', start);
-  while (index > start && index - start <= MAX_LABEL_LENGTH) {
-    const next = line[index + 1];
-    if (next === ' ') return index + 2;
-    if (next === '\u200e' || next === '\u200f' || next === undefined) return index + 1;
-    index = line.indexOf(':', index + 1);
+/** Returns the start of `content` up to the colon that ends a label and the space after it, or an empty string. */
+export function findLabelText(content: string): string {
+  let index = content.indexOf(':');
+  while (index > 0 && index <= MAX_LABEL_LENGTH) {
+    const next = content[index + 1];
+    if (next === ' ') return content.slice(0, index + 2);
+    if (next === '\u200e' || next === '\u200f' || next === undefined) return content.slice(0, index + 1);
+    index = content.indexOf(':', index + 1);
   }
-  return start;
+  return '';
 }
 
 export function toDisplayName(name: string): string {
@@ -46,7 +49,7 @@ export function parseLabel(text: string): Label | null {
   // A mark at the very end, as in `Bo 6'2"`, opens nothing.
   const hasUnclosedQuotation =
     countQuotationMarks(displayName) % 2 === 1 && !countQuotationMarks(displayName.slice(-1));
-  return { text, displayName, hasUnclosedQuotation };
+  return { text, displayName, hasUnclosedQuotation, participant: null };
 }
 
 /** A body that starts with a mark follows a real label. */

@@ -1,21 +1,15 @@
 import type { Message } from '../chat/model';
 import type { MessageContent } from './common-content';
 
-export interface MarkerSighting {
-  marker: string;
-  /** True when a word table has `marker`. */
-  isKnown: boolean;
-  /** True when this line suggests by itself that the messenger wrote `marker`. */
-  isEvidence: boolean;
-}
-
 /**
  * Tells the messenger's marker words, in any language, from typed text of the same form, such as
  * `IMG-20240315-WA0001.jpg (the blurry one)`. An export repeats one marker, so the whole transcript decides.
  */
 export interface MarkerLearner {
-  /** Applies `content` to `message` now when the marker is known, and otherwise in `finish` if it is confirmed. */
-  propose(message: Message, content: MessageContent, sighting: MarkerSighting): void;
+  /** For a marker that a word table has. */
+  applyKnown(message: Message, content: MessageContent): void;
+  /** `finish` applies `content` if it confirms `marker`. `isEvidence` is true when this line alone suggests a marker. */
+  propose(message: Message, content: MessageContent, marker: string, isEvidence: boolean): void;
   finish(): void;
 }
 
@@ -32,12 +26,11 @@ export function createMarkerLearner(): MarkerLearner {
   let hasKnownMarker = false;
 
   return {
-    propose(message, content, { marker, isKnown, isEvidence }) {
-      if (isKnown) {
-        hasKnownMarker = true;
-        Object.assign(message, content);
-        return;
-      }
+    applyKnown(message, content) {
+      hasKnownMarker = true;
+      Object.assign(message, content);
+    },
+    propose(message, content, marker, isEvidence) {
       const candidate = candidates.get(marker) ?? { evidenceCount: 0, proposals: [] };
       candidates.set(marker, candidate);
       candidate.evidenceCount += Number(isEvidence);

@@ -1,7 +1,7 @@
 import type { DateOrder, ExportPlatform, Message, Participant, WallClockTime } from '../chat/model';
 import { createAndroidClassifier } from './android-content';
 import { toCalendarDate } from './calendar';
-import type { ContentOptions } from './common-content';
+import type { ContentOptions, MessageClassifier } from './common-content';
 import type { HeaderDate } from './header-date';
 import { createIosClassifier } from './ios-content';
 import { closesQuotation } from './labels';
@@ -11,8 +11,8 @@ import { getRecordContent, type Header, type TranscriptRecord } from './record';
 import { classifyWebMessage, WEB_SYSTEM_PREFIX } from './web-content';
 
 export interface MessageBuilder {
-  /** Each date of `records` is valid in `order`. */
-  addRecords(records: TranscriptRecord[], order: DateOrder, platform: ExportPlatform): void;
+  /** The returned function adds the message of a record whose date is valid in `order`. */
+  createRecordAdder(order: DateOrder, platform: ExportPlatform): (record: TranscriptRecord) => void;
   addSystemLine(text: string, sentAt: WallClockTime): void;
   finish(): { messages: Message[]; participants: Participant[] };
 }
@@ -68,32 +68,32 @@ export function createMessageBuilder(options: ContentOptions): MessageBuilder {
     messages.push(message);
   }
 
-  function addRecord(record: TranscriptRecord, sentAt: WallClockTime, platform: ExportPlatform): void {
-    const { label, body } = record;
-    if (platform === 'web' && (label?.text ?? body).startsWith(WEB_SYSTEM_PREFIX)) {
-      return addSystemLine(getRecordContent(record).slice(WEB_SYSTEM_PREFIX.length), sentAt);
-    }
-    if (!label || (label.hasUnclosedQuotation && closesQuotation(body))) {
-      return addSystemLine(getRecordContent(record), sentAt);
-    }
+  function createRecordAdder(order: DateOrder, platform: ExportPlatform): (record: TranscriptRecord) => void {
+    const formatTime = createTimeFormatter(order);
+    const isWeb = platform === 'web';
+    const phoneClassifier = platform === 'ios' ? classifyIosMessage : android.classifyMessage;
+    const classifyMessage: MessageClassifier = isWeb ? classifyWebMessage : phoneClassifier;
+    return (record) => {
+      const { label, body } = record;
+      if (isWeb && (label?.text ?? body).startsWith(WEB_SYSTEM_PREFIX)) {
+        return addSystemLine(getRecordContent(record).slice(WEB_SYSTEM_PREFIX.length), formatTime(record));
+      }
+      if (!label || (label.hasUnclosedQuotation && closesQuotation(body))) {
+        return addSystemLine(getRecordContent(record), formatTime(record));
+      }
 
-    const message = createMessage(messages.length, sentAt, body);
-    messages.push(message);
-    if (platform === 'android') android.classifyMessage(message);
-    else if (platform === 'ios') classifyIosMessage(message, record.header.isMarked);
-    else classifyWebMessage(message);
-    if (message.kind === 'system') return;
-
-    const participant = getParticipant(label.displayName);
-    participant.messageCount++;
-    message.senderId = participant.id;
+      const message = createMessage(messages.length, formatTime(record), body);
+      messages.push(message);
+      classifyMessage(message, record.header);
+      if (message.kind === 'system') return;
+      const participant = (label.participant ??= getParticipant(label.displayName));
+      participant.messageCount++;
+      message.senderId = participant.id;
+    };
   }
 
   return {
-    addRecords(records, order, platform) {
-      const formatTime = createTimeFormatter(order);
-      records.forEach((record) => addRecord(record, formatTime(record), platform));
-    },
+    createRecordAdder,
     addSystemLine,
     finish() {
       android.finish();

@@ -77,8 +77,9 @@ export async function parseTranscript(
 
   let builtCount = 0;
   for (const section of sections) {
+    const addRecord = builder.createRecordAdder(section.order, getPlatform(section.records[0], isWebExport));
     await forEachBatch(section.records, signal, (batch) => {
-      builder.addRecords(batch, section.order, getPlatform(section.records[0], isWebExport));
+      batch.forEach(addRecord);
       onProgress((builtCount += batch.length) / records.length);
     });
   }

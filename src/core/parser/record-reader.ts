@@ -3,13 +3,13 @@ import { hasMarkAt } from './direction-marks';
 import { parseHeaderDate } from './header-date';
 import { parseHeaderHour, type HeaderHour } from './header-hour';
 import { matchHeader, type HeaderMatch } from './header-patterns';
-import { findBodyStart, parseLabel } from './labels';
+import { findLabelText, parseLabel, type Label } from './labels';
 import { memoize } from './memoize';
 import type { Header, Minutes, TranscriptRecord } from './record';
 
 export interface RecordReader {
-  /** Returns null when `line` does not start with a possible date and time. */
-  readRecord(line: string, followsBareLineFeed: boolean): TranscriptRecord | null;
+  /** Reads the line `text.slice(start, end)`. Returns null when it does not start with a possible date and time. */
+  readRecord(text: string, start: number, end: number, followsBareLineFeed: boolean): TranscriptRecord | null;
   /** The distinct hours and date shapes of the headers so far. */
   hours: HeaderHour[];
   dateShapes: Set<string>;
@@ -52,6 +52,7 @@ export function createRecordReader(): RecordReader {
   const getHour = createHourCache(hours);
   const getMinutes = memoize(parseMinutes);
   const getLabel = memoize(parseLabel);
+  const recentLabelsByStartCode = new Map<number, Label>();
   let previousHeader: Header | null = null;
 
   function parseHeader(line: string): Header | null {
@@ -60,32 +61,37 @@ export function createRecordReader(): RecordReader {
     const hour = date && getHour(match);
     if (!hour || (hour.family === 'bracket') !== match.isBracketed) return null;
     const start = line.slice(0, match.minutesIndex);
-    const ending = hour.isBeforeDate ? line.slice(start.length + match.minutes.length, match.length) : match.ending;
-    const header = { date, hour, start, ending, isMarked: hasMarkAt(line, 0) };
+    const endingIndex = match.minutesIndex + match.minutes.length;
+    const ending = hour.isBeforeDate ? line.slice(endingIndex, match.length) : match.ending;
+    const header = { date, hour, start, ending, endingIndex, isMarked: hasMarkAt(line, 0) };
     // Without its final space, a header is also the start of lines that are no header.
     if (ending.endsWith(' ')) previousHeader = header;
     return header;
   }
 
-  /** Returns null when `line` does not have `header` around possible minutes. */
-  function createRecord(line: string, header: Header, followsBareLineFeed: boolean): TranscriptRecord | null {
-    const { start, ending } = header;
-    const minutesEnd = start.length + (header.hour.hasSeconds ? 5 : 2);
-    if (line.slice(0, start.length) !== start || !line.startsWith(ending, minutesEnd)) return null;
-    const minutes = getMinutes(line.slice(start.length, minutesEnd));
-    if (!minutes) return null;
-    const labelStart = minutesEnd + ending.length;
-    const bodyStart = findBodyStart(line, labelStart);
-    const label = getLabel(line.slice(labelStart, bodyStart));
-    return { header, minutes, label, body: line.slice(label ? bodyStart : labelStart), followsBareLineFeed };
+  function readLabel(content: string): Label | null {
+    const label = getLabel(findLabelText(content));
+    if (label?.text.endsWith(' ')) recentLabelsByStartCode.set(content.charCodeAt(0), label);
+    return label;
   }
 
-  /** Most lines repeat the previous header but for its minutes, and need no pattern. */
-  function readRecord(line: string, followsBareLineFeed: boolean): TranscriptRecord | null {
-    const record = previousHeader && createRecord(line, previousHeader, followsBareLineFeed);
-    if (record) return record;
-    const header = parseHeader(line);
-    return header && createRecord(line, header, followsBareLineFeed);
+  /** Most lines repeat the previous header but for its minutes, and a recent label. They need no pattern. */
+  function readRecord(text: string, start: number, end: number, followsBareLineFeed: boolean): TranscriptRecord | null {
+    const isRepeated =
+      previousHeader !== null &&
+      text.startsWith(previousHeader.start, start) &&
+      text.startsWith(previousHeader.ending, start + previousHeader.endingIndex);
+    const header = isRepeated ? previousHeader : parseHeader(text.slice(start, end));
+    if (!header) return null;
+    const minutes = getMinutes(text.slice(start + header.start.length, start + header.endingIndex));
+    if (!minutes) return null;
+
+    const labelStart = start + header.endingIndex + header.ending.length;
+    const recentLabel = recentLabelsByStartCode.get(text.charCodeAt(labelStart));
+    const isRecent = recentLabel && labelStart < end && text.startsWith(recentLabel.text, labelStart);
+    const label = isRecent ? recentLabel : readLabel(text.slice(labelStart, end));
+    const body = text.slice(label ? labelStart + label.text.length : labelStart, end);
+    return { header, minutes, label, body, followsBareLineFeed };
   }
 
   return { readRecord, hours, dateShapes };

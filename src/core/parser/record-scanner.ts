@@ -21,6 +21,12 @@ export interface RecordScanner {
   finish(): ScannedTranscript;
 }
 
+/** Returns the length of `text` when it has no `character` at or after `start`. */
+function findCharacter(text: string, character: string, start: number): number {
+  const index = text.indexOf(character, start);
+  return index < 0 ? text.length : index;
+}
+
 /** Splits a transcript into records, slice by slice, so that its whole text is never one string. */
 export function createRecordScanner(): RecordScanner {
   const { readRecord, hours, dateShapes } = createRecordReader();
@@ -33,41 +39,53 @@ export function createRecordScanner(): RecordScanner {
   let hasCarriageReturns = false;
   let hasDirectionMarks = false;
 
-  function addLine(line: string, endsInCarriageReturn: boolean): void {
-    const record = readRecord(line, followsBareLineFeed);
-    if (record) {
-      records.push(record);
-      currentRecord = record;
-    } else {
-      currentRecord.body += `\n${line}`;
+  /** Scans `text` from `start` to `end`, where a line ends. A line ends in LF, CRLF or CR. */
+  function scanLines(text: string, start: number, end: number): void {
+    let feedIndex = -1;
+    let returnIndex = -1;
+    for (let lineStart = start; lineStart < end; lineCount++) {
+      if (feedIndex < lineStart) feedIndex = findCharacter(text, '\n', lineStart);
+      if (returnIndex < lineStart) returnIndex = findCharacter(text, '\r', lineStart);
+      const endsInReturn = returnIndex < feedIndex;
+      const lineEnd = endsInReturn ? returnIndex : feedIndex;
+      const record = readRecord(text, lineStart, lineEnd, followsBareLineFeed);
+      if (record) {
+        records.push(record);
+        currentRecord = record;
+      } else {
+        currentRecord.body += `\n${text.slice(lineStart, lineEnd)}`;
+      }
+
+      // A blank line that an editor inserted after a CRLF does not undo that terminator.
+      if (lineEnd > lineStart || endsInReturn) followsBareLineFeed = !endsInReturn;
+      // Converting CRLF to Windows line endings once more gives CR CR LF.
+      const isBeforeFeed = feedIndex === lineEnd + 1 || (feedIndex === lineEnd + 2 && text[lineEnd + 1] === '\r');
+      lineStart = (isBeforeFeed ? feedIndex : lineEnd) + 1;
     }
-    // A blank line that an editor inserted after a CRLF does not undo that terminator.
-    if (line !== '' || endsInCarriageReturn) followsBareLineFeed = !endsInCarriageReturn;
   }
 
-  function addLineWithCarriageReturns(line: string): void {
-    const returnIndex = line.indexOf('\r');
-    if (returnIndex < 0) return addLine(line, false);
-    if (returnIndex === line.length - 1) return addLine(line.slice(0, -1), true);
-    const parts = line.split('\r');
-    while (parts.at(-1) === '') parts.pop();
-    for (const part of parts) addLine(part, true);
+  function scanPartialLine(ending: string): void {
+    const line = partialLine + ending;
+    scanLines(line, 0, line.length);
   }
 
   return {
     append(text) {
       hasCarriageReturns ||= text.includes('\r');
-      const lines = text.split(text.includes('\n') ? '\n' : /(?<=\r)(?!$)/);
-      lines[0] = partialLine + lines[0];
-      partialLine = lines.pop() ?? '';
-      lineCount += lines.length;
-      lines.forEach(hasCarriageReturns ? addLineWithCarriageReturns : (line) => addLine(line, false));
+      const terminator = text.includes('\n') || text.endsWith('\r') ? '\n' : '\r';
+      const [firstLineEnd, lastLineEnd] = [text.indexOf(terminator) + 1, text.lastIndexOf(terminator) + 1];
+      if (firstLineEnd > 0) {
+        scanPartialLine(text.slice(0, firstLineEnd));
+        scanLines(text, firstLineEnd, lastLineEnd);
+        partialLine = '';
+      }
+      partialLine += text.slice(lastLineEnd);
       const isAndroid = records.at(-1)?.header.hour.family === 'dash';
       if (!isAndroid) hasDirectionMarks ||= text.includes('\u200e') || text.includes('\u200f');
     },
     getLineCount: () => lineCount,
     finish() {
-      addLineWithCarriageReturns(partialLine);
+      scanPartialLine('');
       resolveEmptyDayPeriods(hours);
       const hasOneShape = dateShapes.size === 1 && new Set(hours.map(({ shape, clock }) => shape + clock)).size === 1;
       return { preamble: preamble.body.trim(), records, hasOneShape, hasCarriageReturns, hasDirectionMarks };

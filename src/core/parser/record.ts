@@ -10,6 +10,7 @@ export interface Header {
   start: string;
   /** The text after the minutes and seconds. */
   ending: string;
+  endingIndex: number;
   /** True when a direction mark precedes the header, which is how an iPhone flags media. */
   isMarked: boolean;
 }
