@@ -1,5 +1,6 @@
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
+import { crc32 } from 'node:zlib';
 import yauzl from 'yauzl';
 
 import type { ArchiveEntry, Archives } from '../../src/services/archives';
@@ -9,6 +10,18 @@ import { createStorageRoot, type StorageRoot } from './storage-root';
 function toArchiveEntry(entry: yauzl.Entry): ArchiveEntry {
   const path = entry.fileNameRaw.toString('utf8');
   return { path, bytes: entry.uncompressedSize, isDirectory: path.endsWith('/'), isEncrypted: entry.isEncrypted() };
+}
+
+/** yauzl leaves this check to its caller. Without it, a damaged entry would be extracted with wrong bytes. */
+function createChecksumVerifier(entry: yauzl.Entry) {
+  return async function* verifyChecksum(chunks: AsyncIterable<Buffer>) {
+    let checksum = 0;
+    for await (const chunk of chunks) {
+      checksum = crc32(chunk, checksum);
+      yield chunk;
+    }
+    if (checksum !== entry.crc32) throw new Error(`entry CRC-32 is ${checksum}, expected ${entry.crc32}`);
+  };
 }
 
 export function createNodeArchives(root: StorageRoot): Archives {
@@ -28,7 +41,8 @@ export function createNodeArchives(root: StorageRoot): Archives {
         const { path, isDirectory } = toArchiveEntry(entry);
         if (isDirectory) continue;
         const outputPath = await outputRoot.prepareOutputPath(path);
-        await pipeline(await archive.openReadStreamPromise(entry), createWriteStream(outputPath), { signal });
+        const input = await archive.openReadStreamPromise(entry);
+        await pipeline(input, createChecksumVerifier(entry), createWriteStream(outputPath), { signal });
         onProgress(archive.entriesRead / archive.entryCount);
       }
     },

@@ -32,6 +32,10 @@ export function toSafeFileName(name: string): string {
   return /^\.{0,2}$/.test(name) ? 'chat.txt' : name.replace(/[/\\\0]/g, '_');
 }
 
+export function isTranscriptName(path: string): boolean {
+  return /chat|whatsapp/i.test(getFileName(path));
+}
+
 export function isArchivePath(path: string): boolean {
   return /\.zip$/i.test(path) && !isMetadataPath(path);
 }
@@ -41,7 +45,5 @@ export function listTranscriptCandidates<Entry>(entries: readonly Entry[], getPa
   const filterByPath = (isMatch: (path: string) => boolean) =>
     entries.filter((entry) => isMatch(getPath(entry)) && !isMetadataPath(getPath(entry)));
   const textFiles = filterByPath((path) => /\.txt$/i.test(path));
-  return textFiles.length > 0
-    ? textFiles
-    : filterByPath((path) => /chat|whatsapp/i.test(getFileName(path)) && !hasExtension(path));
+  return textFiles.length > 0 ? textFiles : filterByPath((path) => isTranscriptName(path) && !hasExtension(path));
 }

@@ -3,7 +3,13 @@ import type { CoreServices } from '../../services/core-services';
 import type { FileSystem, StoragePath } from '../../services/file-system';
 import { AppError, toAppError } from '../errors/app-error';
 import { throwIfCancelled, type Task } from '../tasks/task';
-import { isArchivePath, isMetadataPath, isUnsafePath, listTranscriptCandidates } from './export-paths';
+import {
+  isArchivePath,
+  isMetadataPath,
+  isTranscriptName,
+  isUnsafePath,
+  listTranscriptCandidates,
+} from './export-paths';
 import type { ImportProgress } from './import-progress';
 import { assertFileCount, assertFreeSpace, assertTranscriptSize, sumBytes } from './limits';
 
@@ -21,10 +27,14 @@ function assertExtractable(entries: ArchiveEntry[]): void {
   if (unsafeEntry) throw new AppError('archiveUnsafe', `entry "${unsafeEntry.path}" leaves the output directory`);
 
   const fileEntries = entries.filter(({ isDirectory }) => !isDirectory);
-  if (fileEntries.some(({ path }) => isArchivePath(path))) return;
   const candidates = listTranscriptCandidates(fileEntries, ({ path }) => path);
-  if (candidates.length === 0) throw new AppError('transcriptMissing', `none of ${entries.length} entries is text`);
-  assertTranscriptSize(candidates.reduce((smallest, { bytes }) => Math.min(smallest, bytes), Infinity));
+  if (candidates.length === 0 && !fileEntries.some(({ path }) => isArchivePath(path))) {
+    throw new AppError('transcriptMissing', `none of ${entries.length} entries is a text file`);
+  }
+  // Another large text file can be an attachment.
+  for (const { path, bytes } of candidates) {
+    if (candidates.length === 1 || isTranscriptName(path)) assertTranscriptSize(bytes);
+  }
 }
 
 /** Checks the limits against the central directory, extracts the archive, and deletes it. */

@@ -52,9 +52,8 @@ export async function readChat(files: FileSystem, request: ReadChatRequest, task
   const findFile = (fileName: string) => fileIndex(directoryPrefix + fileName);
   const fileNames = [...splitPath(transcript.relativePath).reverse(), ...containerNames];
   const onProgress = (fraction: number) => reportProgress(SCAN_FRACTION + (1 - SCAN_FRACTION) * fraction);
-  return parseTranscript(
-    scanner.finish(),
-    { fileNames, locale, dateOrder, markdown, findFile },
-    { signal, onProgress },
-  );
+  const options = { fileNames, locale, dateOrder, markdown, findFile };
+  const chat = await parseTranscript(scanner.finish(), options, { signal, onProgress });
+  reportProgress(1);
+  return chat;
 }

@@ -2,11 +2,12 @@ import type { FileEntry, FileSystem, StoragePath } from '../../services/file-sys
 import { AppError, getErrorCode } from '../errors/app-error';
 import { matchHeader } from '../parser/header-patterns';
 import { yieldToUi } from '../tasks/task';
-import { listTranscriptCandidates } from './export-paths';
+import { isTranscriptName, listTranscriptCandidates } from './export-paths';
 import { createFileIndex } from './file-index';
 import { readChat } from './read-chat';
 
-const PROBE_BYTES = 32 * 1024;
+/** The second size passes the longest possible message, for a transcript that was cut inside one. */
+const PROBE_SIZES_BYTES = [4 * 1024, 256 * 1024];
 
 export interface TranscriptSearch {
   files: FileSystem;
@@ -16,12 +17,18 @@ export interface TranscriptSearch {
 }
 
 async function startsWithHeaders({ files, contentDirectory, signal }: TranscriptSearch, entry: FileEntry) {
-  const bytes = await files.readRange(`${contentDirectory}/${entry.relativePath}`, 0, PROBE_BYTES);
-  await yieldToUi(signal);
-  return new TextDecoder()
-    .decode(bytes)
-    .split(/[\r\n]/)
-    .some(matchHeader);
+  for (const size of PROBE_SIZES_BYTES) {
+    const bytes = await files.readRange(`${contentDirectory}/${entry.relativePath}`, 0, size);
+    await yieldToUi(signal);
+    if (
+      new TextDecoder()
+        .decode(bytes)
+        .split(/[\r\n]/)
+        .some(matchHeader)
+    )
+      return true;
+  }
+  return false;
 }
 
 /** Returns the candidates that no other candidate names as an attachment. Chats rank above logs without senders. */
@@ -64,7 +71,7 @@ export async function selectTranscript(search: TranscriptSearch, entries: FileEn
 /** For an export in which `selectTranscript` found no chat. Reading the returned file reports what is wrong with it. */
 export function selectLikeliestText(entries: FileEntry[]): FileEntry {
   const candidates = listTranscriptCandidates(entries, ({ relativePath }) => relativePath);
-  const entry = candidates.find(({ relativePath }) => /chat|whatsapp/i.test(relativePath)) ?? candidates[0];
+  const entry = candidates.find(({ relativePath }) => isTranscriptName(relativePath)) ?? candidates[0];
   if (!entry) throw new AppError('transcriptMissing', `none of ${entries.length} files is a text file`);
   return entry;
 }

@@ -12,13 +12,8 @@ import {
 } from './common-content';
 import { stripMarks } from './direction-marks';
 import { createMarkerLearner, type MarkerLearner } from './marker-learner';
-import {
-  ATTACHED_MARKERS,
-  ATTACHED_PREFIX,
-  ATTACHED_SUFFIX,
-  MEDIA_STEM_PATTERN,
-  OMITTED_MARKERS,
-} from './marker-words';
+import { MEDIA_STEM_PATTERN } from './marker-stems';
+import { ATTACHED_MARKERS, ATTACHED_PREFIX, ATTACHED_SUFFIX, OMITTED_MARKERS } from './marker-words';
 import { isGeneratedAndroidName, isRepeatedName } from './media-names';
 import { readPoll } from './polls';
 
@@ -68,6 +63,12 @@ function removeRepeatedName(caption: string, fileName: string): string {
   return firstLine !== '' && isRepeatedName(stripMarks(firstLine).trim(), fileName) ? otherLines : caption;
 }
 
+/** Several words without a known stem count as a placeholder once they occur twice. */
+function weighPlaceholder(words: string): number {
+  if (MEDIA_STEM_PATTERN.test(words.toLowerCase())) return 1;
+  return words.trim().includes(' ') ? 0.5 : 0;
+}
+
 function proposeMedia(message: Message, { findFile, attachedMarkers, omittedMarkers }: AndroidContext): void {
   const [firstLine, caption] = splitFirstLine(message.body);
   if (firstLine.length > MAX_MARKER_LINE_LENGTH) return;
@@ -76,9 +77,8 @@ function proposeMedia(message: Message, { findFile, attachedMarkers, omittedMark
   const placeholder = PLACEHOLDER_PATTERN.exec(line)?.[1];
   if (placeholder) {
     const content = createOmittedMedia('unknown', caption);
-    const isEvidence = MEDIA_STEM_PATTERN.test(placeholder) || /[^ -~]/.test(placeholder);
     if (OMITTED_MARKERS.has(placeholder)) omittedMarkers.applyKnown(message, content);
-    else omittedMarkers.propose(message, content, placeholder, isEvidence);
+    else omittedMarkers.propose(message, content, placeholder, weighPlaceholder(placeholder));
     return;
   }
 
@@ -88,7 +88,7 @@ function proposeMedia(message: Message, { findFile, attachedMarkers, omittedMark
   const content = createAttachment(fileName, removeRepeatedName(caption, fileName), findFile);
   if (isKnown) return attachedMarkers.applyKnown(message, content);
   const isEvidence = Boolean(content.media?.file) || isGeneratedAndroidName(fileName) || fileName.endsWith('.vcf');
-  attachedMarkers.propose(message, content, marker, isEvidence);
+  attachedMarkers.propose(message, content, marker, Number(isEvidence));
 }
 
 function classifyMarkedMessage(message: Message, context: AndroidContext): void {

@@ -52,7 +52,9 @@ export function readTemplateName(fileNames: readonly string[]): string | null {
 function findContainedName(baseName: string, participants: Participant[]): string | null {
   const key = toNameKey(baseName.replace(PRODUCT_NAME_PATTERN, '\n\0'));
   const names = participants.map(({ displayName }) => displayName).filter((name) => key.includes(toNameKey(name)));
-  return names.sort((first, second) => second.length - first.length)[0] ?? null;
+  return (
+    names.filter((name) => toNameKey(name) !== '').sort((first, second) => second.length - first.length)[0] ?? null
+  );
 }
 
 /** Returns null when nothing in the export names the chat. */
@@ -61,7 +63,8 @@ function findChatName({ fileNames, declaredName }: ChatNameSources, participants
   if (name) return name;
   const baseNames = fileNames.map(toBaseName);
   const exportName = baseNames.find((baseName) => PRODUCT_NAME_PATTERN.test(baseName));
-  return findContainedName(exportName ?? baseNames[0] ?? '', participants) ?? exportName ?? null;
+  const baseName = exportName ?? baseNames[0] ?? '';
+  return GENERIC_NAME_PATTERN.test(baseName) ? null : (findContainedName(baseName, participants) ?? exportName ?? null);
 }
 
 function createFallbackName([transcriptName = '']: readonly string[], others: Participant[]): string {

@@ -1,6 +1,7 @@
 import type { MediaFile, MediaType, Message } from '../chat/model';
 import { hasMarkAt, startsWithMark, stripMarks } from './direction-marks';
-import { ADMIN_DELETED_PREFIX, DELETED_MARKERS, EDITED_MARKERS, OMITTED_TYPE_STEMS } from './marker-words';
+import { OMITTED_TYPE_STEMS } from './marker-stems';
+import { ADMIN_DELETED_PREFIX, DELETED_MARKERS, EDITED_MARKERS } from './marker-words';
 import { getMediaType } from './media-names';
 import type { Header } from './record';
 

@@ -1,4 +1,5 @@
 import { DATE_ORDERS, type DateOrder } from '../chat/model';
+import { toAsciiDigits } from './digits';
 import type { HeaderDate } from './header-date';
 import { readMediaNameDate } from './media-names';
 import type { Header, TranscriptRecord } from './record';
@@ -35,8 +36,8 @@ export function swapDayAndMonth(order: DateOrder): DateOrder {
 function getLocaleOrder(locale: string): DateOrder {
   const options = { day: 'numeric', month: 'numeric', timeZone: 'UTC' } as const;
   const [language] = locale.replaceAll('_', '-').split('-u-');
-  const text = new Intl.DateTimeFormat(`${language}-u-ca-gregory-nu-latn`, options).format(Date.UTC(2024, 10, 25));
-  return text.indexOf('11') < text.indexOf('25') ? 'MDY' : 'DMY';
+  const text = new Intl.DateTimeFormat(`${language}-u-ca-gregory`, options).format(Date.UTC(2024, 10, 25));
+  return /11.*25/.test(toAsciiDigits(text)) ? 'MDY' : 'DMY';
 }
 
 function listDateSpans(records: readonly TranscriptRecord[]): DateSpan[] {

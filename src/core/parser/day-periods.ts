@@ -1,7 +1,7 @@
 import { toDayPeriodKey } from './day-period-key';
 import CLDR_KEYS_BY_START_HOUR from './day-periods.generated.json';
 
-/** Words that phones write and the current CLDR lacks, or gives other hours. */
+/** The start hours of words that phones write and the current CLDR lacks, or gives other hours. */
 const START_HOUR_OVERRIDES = new Map([
   ['atnight', 18],
   ['nuit', 20],
@@ -21,5 +21,5 @@ export function resolveDayPeriodHour(clockHour: number, words: string): number |
   const startHour =
     START_HOUR_OVERRIDES.get(key) ?? CLDR_KEYS_BY_START_HOUR.findIndex((keys) => keys.includes(` ${key} `));
   if (startHour < 0) return null;
-  return clockHour > 12 || clockHour === 0 ? clockHour : (startHour + ((clockHour - startHour + 24) % 12)) % 24;
+  return clockHour > 12 ? clockHour : (startHour + ((clockHour - startHour + 24) % 12)) % 24;
 }

@@ -1,6 +1,5 @@
 import type { DateOrder } from '../chat/model';
 import { toDayNumber, type DayNumber } from './calendar';
-import { toAsciiDigits } from './digits';
 import { stripMarks } from './direction-marks';
 
 /** The date of a header. Headers with the same date text share one object. */
@@ -15,7 +14,9 @@ const FIELDS_PATTERN = /^(\d+)(\D+)(\d+)\D+(\d+)$/;
 
 /** Returns null when the date is impossible in every order. */
 export function parseHeaderDate(text: string): HeaderDate | null {
-  const [, first = '', separator = '', second = '', third = ''] = FIELDS_PATTERN.exec(toAsciiDigits(text)) ?? [];
+  const match = FIELDS_PATTERN.exec(text);
+  if (!match) return null;
+  const { 1: first = '', 2: separator = '', 3: second = '', 4: third = '' } = match;
   const canEndInYear = first.length <= 2 && third.length % 2 === 0;
   const canStartWithYear = third.length <= 2 && first.length % 2 === 0;
   const dayNumbers = {
@@ -25,5 +26,8 @@ export function parseHeaderDate(text: string): HeaderDate | null {
   };
   if ((dayNumbers.DMY ?? dayNumbers.MDY ?? dayNumbers.YMD) === null) return null;
   const yearPosition = first.length === 4 ? 'first' : third.length === 4 ? 'last' : 'short';
-  return { shape: `${yearPosition}${stripMarks(separator).replace(/\s/, ' ')}`, dayNumbers };
+  return {
+    shape: yearPosition + (separator.length === 1 ? separator : stripMarks(separator).replace(/\s/, ' ')),
+    dayNumbers,
+  };
 }

@@ -1,5 +1,4 @@
 import { resolveDayPeriodHour } from './day-periods';
-import { toAsciiDigits } from './digits';
 import { stripMarks } from './direction-marks';
 
 /** `15/03/24, 14:05 - `, `[15/03/24, 14:05:33] ` and `15/03/24, 14:05:33: `. */
@@ -56,7 +55,7 @@ function toIsoText(hour: number): string {
 
 /** Returns null for an impossible hour. */
 export function parseHeaderHour({ start, ending, isBeforeDate, hasSeconds }: HourText): HeaderHour | null {
-  const [, before = '', digits, separator = ''] = START_PATTERN.exec(stripMarks(toAsciiDigits(start))) ?? [];
+  const [, before = '', digits, separator = ''] = START_PATTERN.exec(stripMarks(start)) ?? [];
   const [, after = '', terminator = ''] = ENDING_PATTERN.exec(stripMarks(ending)) ?? [];
   const clockHour = Number(digits);
   if (digits === undefined || clockHour > 24) return null;

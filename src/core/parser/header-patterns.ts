@@ -1,16 +1,12 @@
-/** The digits of the scripts that phones write dates in. The patterns need no Unicode mode for them. */
-const DIGIT_RANGES =
-  '0-9\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef\u0a66-\u0a6f\u0ae6-\u0aef\u0b66-\u0b6f\u0be6-\u0bef' +
-  '\u0c66-\u0c6f\u0ce6-\u0cef\u0d66-\u0d6f\u0e50-\u0e59\u0ed0-\u0ed9\u0f20-\u0f29\u1040-\u1049\u17e0-\u17e9\uff10-\uff19';
+import { toAsciiDigits } from './digits';
 
 // Every quantifier is bounded, so a match costs constant time on any line.
-const DIGIT = `[${DIGIT_RANGES}]`;
 const MARKS = '[\\u200e\\u200f\\u202a-\\u202e\\ufeff]{0,4}';
-const WORD_CHARACTER = `[^${DIGIT_RANGES}:\\]]`;
+const WORD_CHARACTER = '[^\\d:\\]]';
 const DATE_SEPARATOR = '[\\u200e\\u200f]?[-/.]\\s?';
-const DATE = `${DIGIT}{1,4}${DATE_SEPARATOR}${DIGIT}{1,2}${DATE_SEPARATOR}${DIGIT}{1,4}`;
-const HOUR = `${DIGIT}{1,2}(?:[:.]|\\sh\\s)`;
-const MINUTES = `${DIGIT}{2}(?:[:.]${DIGIT}{2})?`;
+const DATE = `\\d{1,4}${DATE_SEPARATOR}\\d\\d?${DATE_SEPARATOR}\\d{1,4}`;
+const HOUR = '\\d\\d?(?:[:.]|\\sh\\s)';
+const MINUTES = '\\d\\d(?:[:.]\\d\\d)?';
 const ENDING = `${WORD_CHARACTER}{0,32}?(?:\\] ?|\\s[-–](?: |$)|: )`;
 
 const DATE_FIRST_PATTERN = new RegExp(
@@ -20,7 +16,13 @@ const TIME_FIRST_PATTERN = new RegExp(
   `^${MARKS}(\\[?)((?:(?<=\\[)${WORD_CHARACTER}{1,32})?${HOUR})(${MINUTES})(${WORD_CHARACTER}{1,32})(${DATE})(${ENDING})`,
 );
 
-/** The parts of `[15/03/24, 2:05:33 PM] `. */
+/** The digits of the Arabic, Indic and South-East Asian scripts lie in these blocks, among letters. */
+const NATIVE_START_PATTERN = new RegExp(
+  `^${MARKS}\\[?${MARKS}[\\u0660-\\u0669\\u06f0-\\u06f9\\u0966-\\u17e9\\uff10-\\uff19]`,
+);
+const MAX_HEADER_LENGTH = 96;
+
+/** The parts of `[15/03/24, 2:05:33 PM] `, with ASCII digits. */
 export interface HeaderMatch {
   length: number;
   isBracketed: boolean;
@@ -57,6 +59,9 @@ function matchTimeFirst(line: string): HeaderMatch | null {
 
 /** Tests the form only, so the date and the time can be impossible. */
 export function matchHeader(line: string): HeaderMatch | null {
-  const isUndated = line === '' || /^[A-Za-z]/.test(line);
-  return isUndated ? null : (matchDateFirst(line) ?? matchTimeFirst(line));
+  const dateFirstMatch = matchDateFirst(line);
+  if (dateFirstMatch) return dateFirstMatch;
+  if (!NATIVE_START_PATTERN.test(line)) return matchTimeFirst(line);
+  const start = toAsciiDigits(line.slice(0, MAX_HEADER_LENGTH));
+  return matchDateFirst(start) ?? matchTimeFirst(start);
 }

@@ -9,7 +9,7 @@ import {
 } from './common-content';
 import { findLastMarkIndex, startsWithMark, stripMarks } from './direction-marks';
 import { createIosPlaceholder, readIosAttachment, readIosPlaceholder, splitBracketedSuffix } from './ios-media';
-import { isEncryptionNotice, OMITTED_WORD_PATTERN } from './marker-words';
+import { describesDeletedMessage, isEncryptionNotice, OMITTED_WORD_PATTERN } from './marker-stems';
 import { memoize } from './memoize';
 import { readPoll } from './polls';
 
@@ -25,7 +25,9 @@ function readMarkedContent(body: string, isMediaRecord: boolean): MessageContent
   if (content) return content;
   if (LOCATION_PATTERN.test(body.slice(findLastMarkIndex(body) + 1))) return null;
   const placeholder = isMediaRecord ? readIosPlaceholder(body) : null;
-  return placeholder ?? (startsWithMark(body) ? { kind: 'system' } : null);
+  if (placeholder || !startsWithMark(body)) return placeholder;
+  const isDeleted = body.length <= MAX_PLACEHOLDER_LENGTH && describesDeletedMessage(body);
+  return isDeleted ? { kind: 'deleted', body: '' } : { kind: 'system' };
 }
 
 /** Without marks, only the word tables can tell the messenger's text from typed text. */

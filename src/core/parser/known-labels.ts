@@ -1,6 +1,6 @@
 import { forEachBatch } from './batches';
 import { parseLabel } from './labels';
-import { isEncryptionNotice } from './marker-words';
+import { isEncryptionNotice } from './marker-stems';
 import { getRecordContent, type TranscriptRecord } from './record';
 
 /** A label, a mark, and a sentence that is too long for a placeholder. */

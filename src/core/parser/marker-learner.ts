@@ -8,18 +8,18 @@ import type { MessageContent } from './common-content';
 export interface MarkerLearner {
   /** For a marker that a word table has. */
   applyKnown(message: Message, content: MessageContent): void;
-  /** `finish` applies `content` if it confirms `marker`. `isEvidence` is true when this line alone suggests a marker. */
-  propose(message: Message, content: MessageContent, marker: string, isEvidence: boolean): void;
+  /** `finish` applies `content` if it confirms `marker`. `evidence` is 1 when this line alone suggests a marker. */
+  propose(message: Message, content: MessageContent, marker: string, evidence: number): void;
   finish(): void;
 }
 
 interface Candidate {
-  evidenceCount: number;
+  totalEvidence: number;
   proposals: [Message, MessageContent][];
 }
 
 /** With this much evidence a marker is confirmed beside another, as after a change of language. */
-const SECOND_MARKER_EVIDENCE_COUNT = 3;
+const SECOND_MARKER_EVIDENCE = 3;
 
 export function createMarkerLearner(): MarkerLearner {
   const candidates = new Map<string, Candidate>();
@@ -30,17 +30,18 @@ export function createMarkerLearner(): MarkerLearner {
       hasKnownMarker = true;
       Object.assign(message, content);
     },
-    propose(message, content, marker, isEvidence) {
-      const candidate = candidates.get(marker) ?? { evidenceCount: 0, proposals: [] };
+    propose(message, content, marker, evidence) {
+      const candidate = candidates.get(marker) ?? { totalEvidence: 0, proposals: [] };
       candidates.set(marker, candidate);
-      candidate.evidenceCount += Number(isEvidence);
+      candidate.totalEvidence += evidence;
       candidate.proposals.push([message, content]);
     },
     finish() {
-      const ranking = [...candidates.values()].sort((first, second) => second.evidenceCount - first.evidenceCount);
-      ranking.forEach(({ evidenceCount, proposals }, rank) => {
-        const requiredCount = rank === 0 && !hasKnownMarker ? 1 : SECOND_MARKER_EVIDENCE_COUNT;
-        if (evidenceCount >= requiredCount) proposals.forEach(([message, content]) => Object.assign(message, content));
+      const ranking = [...candidates.values()].sort((first, second) => second.totalEvidence - first.totalEvidence);
+      ranking.forEach(({ totalEvidence, proposals }, rank) => {
+        const requiredEvidence = rank === 0 && !hasKnownMarker ? 1 : SECOND_MARKER_EVIDENCE;
+        if (totalEvidence >= requiredEvidence)
+          proposals.forEach(([message, content]) => Object.assign(message, content));
       });
     },
   };

@@ -1,5 +1,3 @@
-import type { MediaType } from '../chat/model';
-
 // The messenger's own words, for the cases that have no structural sign. Marks and a final full stop are left out.
 
 export const DELETED_MARKERS = new Set([
@@ -102,38 +100,3 @@ export const OMITTED_MARKERS = new Set([
   'Media tidak disertakan',
   'メディアなし',
 ]);
-
-/** Matches the word for "media" or "file" in most languages that use Latin letters. */
-export const MEDIA_STEM_PATTERN = /m[eéií]{1,2}d[iy]|multivide|fayl|ficheiro|datotek/i;
-
-/** The word for "omitted" in an iPhone export whose marks were removed, and in a web export. */
-export const OMITTED_WORD_PATTERN =
-  /^(?:\S{2,16} ){1,2}(?:omitted|weggelassen|omitid[oa]|omise?|absente?|ocultad[oa]|omess[oa]|weggelaten)$/;
-
-/** The lowercase nouns in an iPhone or web placeholder. The first match wins. */
-export const OMITTED_TYPE_STEMS: [RegExp, MediaType][] = [
-  [/gif/, 'gif'],
-  [
-    /sticker|autocollant|figurinha|autocolante|çıkartma|stiker|naklejk|стикер|наліпк|ملصق|מדבקה|סטיקר|स्टिकर|ステッカー|스티커|贴图|貼圖/,
-    'sticker',
-  ],
-  [/[ck]onta[ckt]|kişi|контакт|اتصال|קשר|कॉन्टैक्ट|संपर्क|連絡先|연락처|联系人|名片|聯絡人/, 'contact'],
-  [/do[ck]umen|belge|документ|مستند|מסמך|डॉक्यूमेंट|ドキュメント|書類|문서|文档|文件/, 'document'],
-  [/[vw][ií]d[eé][oó]|видео|відео|فيديو|סרטון|וידאו|वीडियो|ビデオ|動画|동영상|비디오|视频|影片/, 'video'],
-  [/[aá]udio|voice|^ses |ljud|^lyd|аудио|аудіо|صوت|שמע|ऑडियो|オーディオ|音声|오디오|音频|音訊/, 'voice'],
-  [
-    /imm?ag|bild|afbeelding|[fp]h?oto|görüntü|gambar|obraz|zdjęci|изображ|зображ|صورة|תמונה|इमेज|फ़ोटो|画像|이미지|图像|图片|圖片/,
-    'photo',
-  ],
-];
-
-const ENCRYPTION_NOTICE_PATTERN =
-  /[Ee]nd.to.[Ee]nd|Ende.zu.Ende|extremo a extremo|bout en bout|ponta a ponta|ponto a ponto|сквозн|uçtan uca|مشفرة|מקצה לקצה|エンドツーエンド|종단간|端到端|端對端/;
-
-const MESSAGES_WORD_PATTERN =
-  /Messages|Les messages|Nachrichten|mensajes|mensagens|messaggi|Berichten|Pesan|Сообщения|Mesajlar|الرسائل|הודעות|メッセージ|메시지|消息|訊息/;
-
-export function isEncryptionNotice(text: string): boolean {
-  const start = text.slice(0, 300);
-  return ENCRYPTION_NOTICE_PATTERN.test(start) && MESSAGES_WORD_PATTERN.test(start);
-}

@@ -8,7 +8,7 @@ import { findDatedSections, type DatedSection } from './dated-sections';
 import { matchHeader } from './header-patterns';
 import { applyLabelWithColon, readNoticeLabel } from './known-labels';
 import { toDisplayName } from './labels';
-import { isEncryptionNotice } from './marker-words';
+import { isEncryptionNotice } from './marker-stems';
 import { createMessageBuilder, createTimeFormatter } from './message-builder';
 import type { TranscriptRecord } from './record';
 import type { ScannedTranscript } from './record-scanner';

@@ -1,10 +1,10 @@
 import type { DateOrder } from '../chat/model';
 import { forEachBatch } from './batches';
 import { detectDateOrder, type DateOrderHints } from './date-order';
-import { isEncryptionNotice } from './marker-words';
+import { isEncryptionNotice } from './marker-stems';
 import { memoize } from './memoize';
 import type { TranscriptRecord } from './record';
-import { appendAll, appendAsContinuation, groupIntoRuns, isRun, type RecordRun } from './record-runs';
+import { appendAll, appendAsContinuation, getLastRecord, groupIntoRuns, isRun, type RecordRun } from './record-runs';
 import type { ScannedTranscript } from './record-scanner';
 
 /** Consecutive real records whose headers have one shape. An unedited export is one section. */
@@ -53,15 +53,20 @@ function sharesSender(run: RecordRun, earlierRecords: RecordRun): boolean {
 
 /** Pasted lines are older than the message that holds them. Real ones lie between their neighbours. */
 function fitsTimeline(run: RecordRun, earlierRecords: RecordRun, next: RecordRun | undefined, getTime: GetTime) {
-  const [start, end] = [getTime(run[0]), getTime(run.at(-1) ?? run[0])];
-  const previousTime = getTime(earlierRecords.at(-1) ?? earlierRecords[0]);
+  const [start, end] = [getTime(run[0]), getTime(getLastRecord(run))];
+  const previousTime = getTime(getLastRecord(earlierRecords));
   return previousTime <= start && start <= end && (!next || end <= getTime(next[0]));
 }
 
 function createTimeReader(runs: RecordRun[], hints: DateOrderHints): GetTime {
-  const getOrder = memoize(
-    (shape) => detectDateOrder(runs.filter(([record]) => getShape(record) === shape).flat(), hints).order,
-  );
+  const runsByShape = new Map<string, RecordRun[]>();
+  for (const run of runs) {
+    const shape = getShape(run[0]);
+    const shapeRuns = runsByShape.get(shape) ?? [];
+    shapeRuns.push(run);
+    runsByShape.set(shape, shapeRuns);
+  }
+  const getOrder = memoize((shape) => detectDateOrder(runsByShape.get(shape)?.flat() ?? [], hints).order);
   return (record) => getMinuteNumber(record, getOrder(getShape(record)));
 }
 
@@ -79,14 +84,18 @@ export async function splitIntoSections(
   const getTime = createTimeReader(runs, hints);
   const lastRunsByShape = new Map(runs.map((run, index) => [getShape(run[0]), index]));
   const sections: Section[] = [];
+  const sectionShapes = new Set<string>();
 
   function startsSection(run: RecordRun, runIndex: number, section: Section): boolean {
-    const isHostWithoutSender = !section.records.at(-1)?.label;
+    const isHostWithoutSender = !getLastRecord(section.records).label;
     if (exceedsMessageLength(run) || (isHostWithoutSender && run.length > 1)) return true;
     const doesShapeReturn = (lastRunsByShape.get(section.shape) ?? 0) > runIndex;
     if (!doesShapeReturn && (run.length >= LONG_RUN_RECORD_COUNT || isEncryptionNotice(run[0].body))) return true;
     const nextRun = doesShapeReturn ? runs[runIndex + 1] : undefined;
-    return run.length > 1 && fitsTimeline(run, section.records, nextRun, getTime) && sharesSender(run, section.records);
+    if (!fitsTimeline(run, section.records, nextRun, getTime)) return false;
+    if (sectionShapes.has(getShape(run[0]))) return true;
+    const isLater = getTime(getLastRecord(run)) > getTime(getLastRecord(section.records));
+    return run.length > 1 && isLater && sharesSender(run, section.records);
   }
 
   let runIndex = 0;
@@ -97,6 +106,7 @@ export async function splitIntoSections(
       if (section?.shape === shape) appendAll(section.records, run);
       else if (!section || startsSection(run, runIndex, section)) sections.push({ shape, records: run });
       else appendAsContinuation(section.records, run);
+      if (sections.at(-1) !== section) sectionShapes.add(shape);
       runIndex++;
     }
   });

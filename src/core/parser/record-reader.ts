@@ -50,7 +50,7 @@ export function createRecordReader(): RecordReader {
     return date;
   });
   const getHour = createHourCache(hours);
-  const getMinutes = memoize(parseMinutes);
+  const minutesByDigits = new Map<number, Minutes | null>();
   const getLabel = memoize(parseLabel);
   const recentLabelsByStartCode = new Map<number, Label>();
   let previousHeader: Header | null = null;
@@ -69,6 +69,18 @@ export function createRecordReader(): RecordReader {
     return header;
   }
 
+  /** The low four bits of a digit's code tell it from the other digits of its script. */
+  function readMinutes(text: string, start: number, end: number): Minutes | null {
+    let key = ((text.charCodeAt(start) & 15) << 4) | (text.charCodeAt(start + 1) & 15);
+    if (end - start > 2)
+      key |= ((text.charCodeAt(end - 2) & 15) << 12) | ((text.charCodeAt(end - 1) & 15) << 8) | 0x10000;
+    const cachedMinutes = minutesByDigits.get(key);
+    if (cachedMinutes && text.startsWith(cachedMinutes.text, start)) return cachedMinutes;
+    const minutes = parseMinutes(text.slice(start, end));
+    minutesByDigits.set(key, minutes);
+    return minutes;
+  }
+
   function readLabel(content: string): Label | null {
     const label = getLabel(findLabelText(content));
     if (label?.text.endsWith(' ')) recentLabelsByStartCode.set(content.charCodeAt(0), label);
@@ -83,7 +95,7 @@ export function createRecordReader(): RecordReader {
       text.startsWith(previousHeader.ending, start + previousHeader.endingIndex);
     const header = isRepeated ? previousHeader : parseHeader(text.slice(start, end));
     if (!header) return null;
-    const minutes = getMinutes(text.slice(start + header.start.length, start + header.endingIndex));
+    const minutes = readMinutes(text, start + header.start.length, start + header.endingIndex);
     if (!minutes) return null;
 
     const labelStart = start + header.endingIndex + header.ending.length;

@@ -27,6 +27,10 @@ export function isRun(records: TranscriptRecord[]): records is RecordRun {
   return records.length > 0;
 }
 
+export function getLastRecord(run: RecordRun): TranscriptRecord {
+  return run.at(-1) ?? run[0];
+}
+
 /** `push(...run)` would exceed the engine's argument limit on a long run. */
 export function appendAll(records: TranscriptRecord[], run: RecordRun): void {
   run.forEach((record) => records.push(record));
@@ -34,6 +38,6 @@ export function appendAll(records: TranscriptRecord[], run: RecordRun): void {
 
 /** Adds the text of `run`, headers included, to the last of `records`. */
 export function appendAsContinuation(records: RecordRun, run: RecordRun): void {
-  const host = records.at(-1) ?? records[0];
+  const host = getLastRecord(records);
   for (const record of run) host.body += `\n${getRecordText(record)}`;
 }

@@ -17,8 +17,12 @@ const FORWARDED_PATTERN = /^\[Forwarded(?: many times)?\](?:\s|$)/;
 const OMITTED_PATTERN = /^<([\w ]{3,24} omitted|album message)>\s?/;
 const ATTACHED_PATTERN = /^(image|video|audio|voice message|sticker|GIF|document) \(file attached\)\s?/;
 
+const MARKER_START_PATTERN = /^(?:[[<]|Poll: |[\w ]{3,13} \(file attached\))/;
+
 /** A cheap test that spares ordinary text the work of classification. */
-const MARKER_HINT_PATTERN = /^(?:[[<]|Poll: |[\w ]{3,13} \(file attached\)|[^]*[>)]$)/;
+function canHoldMarker(body: string): boolean {
+  return MARKER_START_PATTERN.test(body) || body.endsWith('>') || body.endsWith(')') || isDeletedMarker(body);
+}
 
 function readMedia(body: string): MessageContent | null {
   const match = OMITTED_PATTERN.exec(body) ?? ATTACHED_PATTERN.exec(body);
@@ -31,7 +35,7 @@ function readMedia(body: string): MessageContent | null {
 
 /** Sets the kind and content of `message`, whose `body` is still the record's. */
 export function classifyWebMessage(message: Message): void {
-  if (!MARKER_HINT_PATTERN.test(message.body) && !isDeletedMarker(message.body)) return;
+  if (!canHoldMarker(message.body)) return;
   const forwardedMarker = FORWARDED_PATTERN.exec(message.body)?.[0];
   if (forwardedMarker) Object.assign(message, { body: message.body.slice(forwardedMarker.length), isForwarded: true });
   const uneditedBody = removeEditedMarker(message.body);

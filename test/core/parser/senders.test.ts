@@ -1,0 +1,64 @@
+import { listSenders, parseIosRecords, parseLines } from '../../support/parse-text';
+
+const DIALOGUE = ['15/03/2024, 09:00 - Ana: hello', '15/03/2024, 09:01 - Bo: hi'];
+
+it.each([
+  ['Ana hat die Gruppe „Reise: Skye“ erstellt.', null],
+  ['🗓 Отменено: Встреча', null],
+  ['Hozzáadtad őt: Ana.', null],
+  ['Bo 6\'2": say "cheese"', 'Bo 6\'2"'],
+  ['Bo "Ace" Lind: hello', 'Bo "Ace" Lind'],
+  ['Shift 9:30: hello', 'Shift 9:30'],
+  ['__proto__: hello', '__proto__'],
+])('finds the sender of %j', async (content, expected) => {
+  expect(listSenders(await parseLines([`15/03/2024, 09:00 - ${content}`]))).toEqual([expected]);
+});
+
+it('does not look for a label in a continuation line', async () => {
+  expect(listSenders(await parseLines(['15/03/2024, 09:00 - Ana changed the description', 'Rules: none']))).toEqual([
+    null,
+  ]);
+});
+
+it('lists participants in the order of their first message', async () => {
+  const { participants } = await parseLines([
+    '15/03/2024, 09:00 - \u202a+44 7700 900123\u202c: one',
+    '15/03/2024, 09:01 - Ana: two',
+    '15/03/2024, 09:02 - +44 7700 900123: three',
+  ]);
+
+  expect(participants).toMatchObject([
+    { displayName: '+44 7700 900123', isPhoneNumber: true, colorIndex: 0, messageCount: 2 },
+    { displayName: 'Ana', isPhoneNumber: false, colorIndex: 1, messageCount: 1 },
+  ]);
+});
+
+it.each([
+  ['WhatsApp Chat with Ana (1).txt', 'Ana', false, 'Bo'],
+  ['Czat WhatsApp z Ana.txt', 'Ana', false, 'Bo'],
+  ['Чат WhatsApp с Семья.txt', 'Семья', true, undefined],
+  ['WhatsApp Chat with A - B.txt', 'A - B', true, undefined],
+  ['evidence.txt', 'evidence', false, undefined],
+  ['_chat.txt', 'Ana and Bo', false, undefined],
+])('takes the chat name, group flag and owner from "%s"', async (fileName, name, isGroup, ownerName) => {
+  const chat = await parseLines(DIALOGUE, { fileNames: [fileName] });
+
+  expect(chat).toMatchObject({ name, isGroup });
+  expect(chat.participants.find(({ id }) => id === chat.inferredOwnerId)?.displayName).toBe(ownerName);
+});
+
+it('names no owner in a group, even when it is called after a member', async () => {
+  const chat = await parseLines([...DIALOGUE, '15/03/2024, 09:02 - Cy: hey'], {
+    fileNames: ['WhatsApp Chat with Ana.txt'],
+  });
+
+  expect(chat).toMatchObject({ isGroup: true, inferredOwnerId: null });
+});
+
+it('matches a contact whose name lost a slash in the file name', async () => {
+  const chat = await parseIosRecords(['[15/03/2024, 09:00:00] Ana/Work: hello'], {
+    fileNames: ['_chat.txt', 'WhatsApp Chat - Ana_Work.zip'],
+  });
+
+  expect(chat).toMatchObject({ name: 'Ana/Work', isGroup: false });
+});
