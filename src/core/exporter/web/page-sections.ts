@@ -1,4 +1,5 @@
 import type { WallClockTime } from '../../chat/model';
+import { yieldToUi } from '../../tasks/task';
 import type { DocumentEntry } from '../document/model';
 
 const MAX_SECTION_ENTRY_COUNT = 200;
@@ -19,7 +20,10 @@ export interface PageSection {
 }
 
 /** Times can step backwards, so only the first message of a month starts a section. */
-export function splitIntoSections(entries: readonly DocumentEntry[]): PageSection[] {
+export async function splitIntoSections(
+  entries: readonly DocumentEntry[],
+  signal: AbortSignal,
+): Promise<PageSection[]> {
   const months = new Map<string, PageMonth>();
   const sections: PageSection[] = [];
   for (const entry of entries) {
@@ -35,8 +39,12 @@ export function splitIntoSections(entries: readonly DocumentEntry[]): PageSectio
       }
     }
     const section = sections[sections.length - 1];
-    if (section && !startedMonth && section.entries.length < MAX_SECTION_ENTRY_COUNT) section.entries.push(entry);
-    else sections.push({ entries: [entry], month: startedMonth });
+    if (section && !startedMonth && section.entries.length < MAX_SECTION_ENTRY_COUNT) {
+      section.entries.push(entry);
+    } else {
+      sections.push({ entries: [entry], month: startedMonth });
+      await yieldToUi(signal);
+    }
   }
   return sections;
 }

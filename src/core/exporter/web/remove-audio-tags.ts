@@ -61,8 +61,10 @@ export async function removeAudioTags(
 ): Promise<Uint8Array | null> {
   const input = await openMediaInput(files, file);
   try {
-    const tags = await input.getMetadataTags().catch(() => null);
-    return tags && hasDescriptiveTags(tags) ? await copyAudioTrack(input, signal) : null;
+    if (!(await input.canRead())) return null;
+    // Reading UTF-16 tags rejects on a phone, whose `TextDecoder` knows only UTF-8.
+    const mayHaveTags = await input.getMetadataTags().then(hasDescriptiveTags, () => true);
+    return mayHaveTags ? await copyAudioTrack(input, signal) : null;
   } finally {
     input.dispose();
   }

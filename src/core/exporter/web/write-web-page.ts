@@ -21,7 +21,7 @@ import { writeMessageSections, writeRecordDetails, type PageOutput } from './wri
 async function writeBody(output: PageOutput, exportDocument: ExportDocument): Promise<void> {
   const { writer, context } = output;
   const { title, entries, recordDetails } = exportDocument;
-  const sections = splitIntoSections(entries);
+  const sections = await splitIntoSections(entries, output.signal);
   const months = sections.flatMap(({ month }) => month ?? []);
 
   writer.append(html`<body${context.hasRecordDetails && html` class="has-record-details"`}>

@@ -4,12 +4,14 @@ import { splitIntoSections } from '../../../../src/core/exporter/web/page-sectio
 import { buildChat } from '../../../support/build-chat';
 import { buildDocument } from '../../../support/build-document';
 
+const { signal } = new AbortController();
+
 const buildEntries = async (months: number[]) =>
   (await buildDocument(buildChat(months.map((month) => ({ sentAt: `2024-0${month}-01T09:00:00` }))))).entries;
 
 describe('splitIntoSections', () => {
   it('lists a month once when the time steps backwards', async () => {
-    const months = splitIntoSections(await buildEntries([3, 4, 3, 4, 4])).map(({ month }) => month);
+    const months = (await splitIntoSections(await buildEntries([3, 4, 3, 4, 4]), signal)).map(({ month }) => month);
 
     expect(months).toMatchObject([
       { id: 'month-2024-03', messageCount: 2 },
@@ -22,7 +24,7 @@ describe('splitIntoSections', () => {
     await fc.assert(
       fc.asyncProperty(monthsArbitrary, async (months) => {
         const entries = await buildEntries(months);
-        const sections = splitIntoSections(entries).map((section) => section.entries);
+        const sections = (await splitIntoSections(entries, signal)).map((section) => section.entries);
 
         expect(sections.flat()).toEqual(entries);
         expect(Math.max(...sections.map(({ length }) => length))).toBeLessThanOrEqual(200);

@@ -27,6 +27,9 @@ async function exportAudio(fileName: string, content: Uint8Array): Promise<Buffe
   return Buffer.from(/src="data:audio\/\w+;base64,([^"]*)"/.exec(page)?.[1] ?? '', 'base64');
 }
 
+const readTaggedAudio = (fileName: string) =>
+  readFileSync(path.join(__dirname, '../../../fixtures/tagged-audio', fileName));
+
 const computeDuration = (content: Uint8Array) =>
   new Input({ source: new BufferSource(content), formats: ALL_FORMATS }).computeDuration();
 
@@ -42,13 +45,22 @@ describe('writeWebPage', () => {
   });
 
   it.each(['call.opus', 'call.m4a', 'call.mp3'])('removes the tags of %s and keeps its sound', async (fileName) => {
-    const taggedContent = readFileSync(path.join(__dirname, '../../../fixtures/tagged-audio', fileName));
+    const taggedContent = readTaggedAudio(fileName);
 
     const embeddedContent = await exportAudio(fileName, taggedContent);
 
     expect(taggedContent.includes('447700900123')).toBe(true);
     expect(embeddedContent.includes('447700900123')).toBe(false);
     expect(await computeDuration(embeddedContent)).toBeCloseTo(await computeDuration(taggedContent), 1);
+  });
+
+  it('removes tags that cannot be decoded', async () => {
+    jest.spyOn(Input.prototype, 'getMetadataTags').mockRejectedValueOnce(new RangeError('Unknown encoding: utf-16le'));
+
+    const embeddedContent = await exportAudio('call.mp3', readTaggedAudio('call.mp3'));
+
+    expect(embeddedContent.includes('447700900123')).toBe(false);
+    expect(await computeDuration(embeddedContent)).toBeCloseTo(1, 0);
   });
 
   it('shows placeholders for damaged and deleted files', async () => {

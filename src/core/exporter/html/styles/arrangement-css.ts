@@ -11,6 +11,7 @@ const BUBBLES_CSS = `
   border-radius: .85em; background: var(--bubble);
 }
 .own { margin-left: auto; background: var(--own-bubble); }
+.own > .sender { color: var(--accent); }
 .bubble > .sender { display: block; font-size: .82em; }
 .bubble:has(.photo) > .text { width: 0; min-width: 100%; }
 .bubble:has(.photo) { min-width: 11em; }

@@ -45,6 +45,6 @@ ${CHAT_BUBBLE_CSS}
       background: color-mix(in srgb, var(--sender) 9%, var(--surface));
     }
   }
-  .own { --sender: var(--accent); border-color: ${colors.accentPressed}; background: var(--own-bubble); }
+  .own { border-color: ${colors.accentPressed}; background: var(--own-bubble); }
 }`,
 };

@@ -40,7 +40,7 @@ h1::after { content: ''; display: block; width: 4rem; margin: 1.5rem auto; borde
 .day::before, .day::after { content: ''; flex: 1; border-top: 1px solid var(--border); }
 .bubble { width: auto; max-width: none; margin: 0; padding: .15em 0; border-radius: .2em; }
 .bubble:not(.continued) { margin-top: .8em; }
-.bubble > .sender { font-size: .85em; }
+.bubble > .sender { color: var(--sender); font-size: .85em; }
 .continued > .sender { display: none; }
 .meta { margin-top: .55em; }
 .notice { margin-block: 1em; }

@@ -21,7 +21,7 @@ export const CHAT_BUBBLE_CSS = `
   --text: inherit; --muted: inherit; --accent: inherit; --panel: inherit; --fill: none;
   padding-inline: .25em; border-color: transparent; background: none; box-shadow: none;
 }
-.own.message:has(.sticker), .own:has(.sticker) .quote { --sender: var(--accent); }
+.own:has(.sticker) .quote { --sender: var(--accent); }
 @media screen {
   body:not(.has-record-details) .voice:has(audio) + .text > .meta { margin-top: -1.55em; }
 }`;
@@ -30,7 +30,7 @@ export const CHAT_BUBBLE_CSS = `
 export function renderFilledOwnBubbleCss(panel: string): string {
   return `
 .own {
-  --text: #fff; --muted: #f3f3ff; --accent: #fff; --sender: #fff; --panel: ${panel}; --border: ${panel};
+  --text: #fff; --muted: #f3f3ff; --accent: #fff; --panel: ${panel}; --border: ${panel};
   color: var(--text);
 }
 .own .quote { --sender: #fff; }`;
