@@ -10,7 +10,7 @@ import { openDocument } from './open-document';
 import { Zoom } from './zoom';
 
 const ZOOM_STEP_FACTOR = 1.5;
-const LEFT_MARGIN_FRACTION = 0.12;
+const LEFT_MARGIN_FRACTION = 0.09;
 
 /** A page at a phone's width fits. For a larger one, pdf.js draws the visible part sharply on a second canvas. */
 const MAX_CANVAS_PIXELS = 3_000_000;

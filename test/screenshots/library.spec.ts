@@ -69,6 +69,16 @@ test('Library with files', async ({ page, storage }) => {
   await saveScreenshot(page, 'library-no-results');
 });
 
+test('a screen that fails to render', async ({ page, storage }) => {
+  await seedStorage(page, storage, seedLibrary);
+  await openApp(page);
+  // Without the second statement, the development build would draw React's log over the screen.
+  await page.evaluate('delete String.prototype.normalize; console.error = () => {}');
+  await page.getByRole('searchbox').fill('a');
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await saveScreenshot(page, 'crash');
+});
+
 test('long titles on a small phone', async ({ page, storage }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await seedStorage(page, storage, (appStorage) => {

@@ -9,6 +9,8 @@ import { FileRow, type FileRowProps } from './FileRow';
 
 interface FileListProps extends Pick<FileRowProps, 'nowMs' | 'onOpen' | 'onAction'> {
   files: readonly ExportFile[];
+  /** The list scrolls to its top when this changes. */
+  filterKey: string;
   header: ReactElement;
   emptyState: ReactElement;
 }
@@ -20,7 +22,7 @@ function RowDivider() {
   return <View className="mx-6 h-px bg-border" />;
 }
 
-export function FileList({ files, header, emptyState, ...rowProps }: FileListProps) {
+export function FileList({ files, filterKey, header, emptyState, ...rowProps }: FileListProps) {
   const listRef = useRef<FlashListRef<ExportFile>>(null);
   const openRowRef = useRef<SwipeableMethods | null>(null);
 
@@ -30,7 +32,7 @@ export function FileList({ files, header, emptyState, ...rowProps }: FileListPro
   }, []);
 
   const firstFileId = files[0]?.id;
-  useEffect(() => listRef.current?.scrollToTop(), [firstFileId]);
+  useEffect(() => listRef.current?.scrollToTop(), [firstFileId, filterKey]);
 
   return (
     <FlashList

@@ -33,6 +33,7 @@ export function LibraryScreen() {
       ) : (
         <FileList
           files={viewModel.files}
+          filterKey={`${formatFilter}:${query}`}
           nowMs={nowMs}
           header={<RecentChats chats={viewModel.recentChats} nowMs={nowMs} onOpen={viewModel.openChat} />}
           emptyState={
