@@ -16,7 +16,8 @@ import { formatOperands } from './pdf-syntax';
 const COLOR_SPACE = PDFName.of('ColorSpace');
 const SUBTYPE = PDFName.of('Subtype');
 
-const SET_RGB_COLOR_PATTERN = /([\d.]+) ([\d.]+) ([\d.]+) (rg|RG)\b/g;
+/** The line with which Chromium sets a colour. WebKit draws emoji as images. */
+const SET_RGB_COLOR_PATTERN = /^([\d.]+) ([\d.]+) ([\d.]+) RG \1 \2 \3 rg$/gm;
 
 /** The weights of ITU-R BT.601. */
 function getLuma(red: number, green: number, blue: number): number {
@@ -59,10 +60,12 @@ function replaceColorSpace(dictionary: PDFDict, lumaColorSpace: PDFRef): void {
 }
 
 function replaceFillColors(form: PDFRawStream): void {
-  const content = decodeStream(form).replace(SET_RGB_COLOR_PATTERN, (_, red, green, blue, operator) => {
-    const luma = getLuma(Number(red), Number(green), Number(blue));
-    return `${formatOperands(luma)} ${operator === 'rg' ? 'g' : 'G'}`;
+  const original = decodeStream(form);
+  const content = original.replace(SET_RGB_COLOR_PATTERN, (_, red, green, blue) => {
+    const luma = formatOperands(getLuma(Number(red), Number(green), Number(blue)));
+    return `${luma} G ${luma} g`;
   });
+  if (content === original) return;
   form.updateContents(form.dict.context.flateStream(content).contents);
   form.dict.set(PDFName.of('Filter'), PDFName.of('FlateDecode'));
   form.dict.delete(PDFName.of('DecodeParms'));

@@ -42,8 +42,15 @@ body { line-height: 1.33; }
 .notice { max-width: 100%; }
 `;
 
+const RIGHT_TO_LEFT_TABLE_CSS = `
+.row { flex-direction: row-reverse; }
+.row, .row > .sender { text-align: right; }
+.row .body > *, .row .sticker img { margin-left: auto; }
+`;
+
 /** Each row is laid out on its own, so the widths of the columns are estimated from their longest values. */
-function renderTableCss({ summary, recordDetails, hasSeconds, options, entries }: ExportDocument): string {
+function renderTableCss(exportDocument: ExportDocument): string {
+  const { summary, recordDetails, hasSeconds, options, entries, direction } = exportDocument;
   const longestNameLength = summary.senders.reduce((length, { name }) => Math.max(length, name.length), 0);
   const largestNumber = entries.reduce((number, entry) => Math.max(number, entry.type === 'gap' ? 0 : entry.number), 0);
   const timeWidthEm = 3 + (recordDetails && hasSeconds ? 1.6 : 0) + (options.clock === 'h12' ? 2 : 0);
@@ -56,8 +63,8 @@ function renderTableCss({ summary, recordDetails, hasSeconds, options, entries }
   --photo-width: 160pt; --photo-height: 120pt; --sticker-size: 48pt; --row-padding: .28em 0;
 }
 body { line-height: 1.33; }
-.row > :not(.body), .row-header > .body { font-size: .84em; line-height: ${1.33 / 0.84}; }
-`;
+.row > :not(.body), .row-header > .body { font-size: .84em; line-height: calc(1.33 / .84); }
+${direction === 'rtl' ? RIGHT_TO_LEFT_TABLE_CSS : ''}`;
 }
 
 /** The styles that paper needs on top of the shared template styles. */
