@@ -3,7 +3,6 @@ import type { FileWriter, StoragePath } from '../../../services/file-system';
 import type { Task } from '../../tasks/task';
 import type { ExportDocument } from '../document/model';
 import type { ExportProgress } from '../export-progress';
-import { convertToGrayscale } from './assembly/grayscale';
 import { ObjectWriter } from './assembly/object-writer';
 import { parsePrintedPdf, type PrintedPage } from './assembly/parse-printed-pdf';
 import { PdfAssembler } from './assembly/pdf-assembler';
@@ -26,6 +25,7 @@ function createAssembler(file: FileWriter, { exportDocument, geometry, palette, 
     direction,
     geometry,
     palette,
+    isGrayscale: options.mono,
     // A table row and a message of a record show their own date.
     hasDaysInFooter: options.pdfLayout !== 'table' && !recordDetails,
   });
@@ -56,9 +56,7 @@ export async function writePdf(
 
   async function printPages(html: string, { widthPt, heightPt }: Size): Promise<PrintedPage[]> {
     const bytes = await printToBytes(services, { html, widthPt, heightPt }, `${outputPath}.chunk`, task.signal);
-    const pages = await parsePrintedPdf(bytes);
-    if (exportDocument.options.mono) await convertToGrayscale(pages[0].dictionary.context, task.signal);
-    return pages;
+    return parsePrintedPdf(bytes);
   }
 
   const file = await services.files.openWriter(outputPath);

@@ -20,6 +20,7 @@ async function assemble(chunks: PDFDocument[], pdfLayout: PdfLayout = 'bubbles')
     direction: 'ltr',
     geometry: getPageGeometry({ paper: 'A4', pdfLayout, textSizePt: 11 }, 'ltr'),
     palette: LIGHT_PALETTE,
+    isGrayscale: false,
     hasDaysInFooter: true,
   });
   for (const [index, chunk] of [await buildTextPages('Title'), ...chunks].entries()) {

@@ -10,6 +10,7 @@ import {
   type PDFObject,
 } from '@cantoo/pdf-lib';
 
+import { GRAYSCALE_GROUP } from './grayscale';
 import type { ObjectWriter } from './object-writer';
 import { decodeStream, type PrintedPage } from './parse-printed-pdf';
 import { formatOperands, type Reference } from './pdf-syntax';
@@ -25,9 +26,11 @@ export class FormCopier {
   private readonly references = new Map<PDFRef, Reference>();
   private readonly pendingObjects: [PDFRef, Reference][] = [];
   private readonly writer: ObjectWriter;
+  private readonly isGrayscale: boolean;
 
-  constructor(writer: ObjectWriter) {
+  constructor(writer: ObjectWriter, isGrayscale: boolean) {
     this.writer = writer;
+    this.isGrayscale = isGrayscale;
   }
 
   /** The form's origin is the page's top left corner. It is cropped to the part from `fromPt` to `toPt` below that. */
@@ -35,13 +38,14 @@ export class FormCopier {
     const { dictionary, mediaBox } = page;
     const top = mediaBox.y + mediaBox.height;
     const content = joinContentStreams(page);
-    const group = dictionary.get(PDFName.of('Group'));
+    const printedGroup = dictionary.get(PDFName.of('Group'));
+    const group = this.isGrayscale ? GRAYSCALE_GROUP : printedGroup && this.serialize(printedGroup);
     const entries = [
       '/Type/XObject/Subtype/Form',
       `/BBox[${formatOperands(mediaBox.x, top - toPt, mediaBox.x + mediaBox.width, top - fromPt)}]`,
       `/Matrix[${formatOperands(1, 0, 0, 1, -mediaBox.x, -top)}]`,
       `/Resources ${this.serialize(dictionary.getInheritableAttribute(PDFName.Resources) ?? dictionary.context.obj({}))}`,
-      group ? `/Group ${this.serialize(group)}` : '',
+      group ? `/Group ${group}` : '',
       this.serializeStreamEntries(content),
     ];
     const form = await this.writer.writeStream(entries.join(''), content.contents);

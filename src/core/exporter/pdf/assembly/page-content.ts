@@ -4,12 +4,17 @@ import { formatPeriod } from '../../../format/dates';
 import { formatNumber } from '../../../format/quantities';
 import type { Palette } from '../../html/styles/palette';
 import { FOOTER_BASELINE_PT, FOOTER_TEXT_SIZE_PT, type Frame, type PageGeometry } from '../page-geometry';
+import { drawInGrayscale } from './grayscale';
 import type { OutputPage, Placement } from './page-flow';
 import { formatLiteralString, formatOperands } from './pdf-syntax';
 
-export interface PageStyle {
+export interface PageOptions {
   geometry: PageGeometry;
   palette: Palette;
+  isGrayscale: boolean;
+}
+
+interface PageStyle extends PageOptions {
   footerFont: PDFFont;
 }
 
@@ -49,9 +54,10 @@ export function listPlacements({ section, placements }: OutputPage): Placement[]
 export function drawPage(style: PageStyle, page: OutputPage, pageNumber: number, pageCount: number): string {
   const { paper, body, footer } = style.geometry;
   const { section, days } = page;
-  const operations = listPlacements(page).map(
+  const forms = listPlacements(page).map(
     ({ frame }, index) => `q 1 0 0 1 ${formatOperands(frame.leftPt, paper.heightPt - frame.topPt)} cm /X${index} Do Q`,
   );
+  const operations = style.isGrayscale ? [drawInGrayscale(paper, forms.join('\n'))] : forms;
   if (section.frames.length > 1) {
     operations.push(drawRule(style, { ...body, leftPt: (paper.widthPt - RULE_WIDTH_PT) / 2, widthPt: RULE_WIDTH_PT }));
   }

@@ -33,8 +33,8 @@ export interface PrintedPage {
   links: PrintedLink[];
 }
 
-/** Each tick costs a timer, which is a frame in React Native. pdf-lib's default of 100 spends most time waiting. */
-const OBJECTS_PER_TICK = 250;
+/** A tick waits for a timer, about a frame in React Native. This many objects take about as long as a time slice. */
+const OBJECTS_PER_TICK = 150;
 
 /** The operators that show text or paint an image. */
 const VISIBLE_CONTENT_PATTERN = /\b(?:Tj|TJ|Do|BI)\b/;
@@ -80,7 +80,7 @@ function isBlank(page: PrintedPage): boolean {
   return !page.contentStreams.some((stream) => VISIBLE_CONTENT_PATTERN.test(decodeStream(stream)));
 }
 
-async function readPages(bytes: Uint8Array): Promise<[PrintedPage, ...PrintedPage[]]> {
+async function readPages(bytes: Uint8Array): Promise<PrintedPage[]> {
   const context = await PDFParser.forBytesWithOptions(bytes, OBJECTS_PER_TICK, true).parseDocument();
   const catalog = context.lookup(context.trailerInfo.Root);
   if (!(catalog instanceof PDFCatalog)) throw new Error(`the printed PDF of ${bytes.length} bytes has no catalog`);
@@ -89,13 +89,12 @@ async function readPages(bytes: Uint8Array): Promise<[PrintedPage, ...PrintedPag
     if (node instanceof PDFPageLeaf) pages.push(readPage(node));
   });
   const pageCount = pages.findLastIndex((page) => !isBlank(page)) + 1;
-  const [firstPage, ...otherPages] = pages.slice(0, pageCount);
-  if (!firstPage) throw new Error(`all ${pages.length} pages of the printed PDF are blank`);
-  return [firstPage, ...otherPages];
+  if (pageCount === 0) throw new Error(`all ${pages.length} pages of the printed PDF are blank`);
+  return pages.slice(0, pageCount);
 }
 
 /** Returns the pages without trailing blank ones. Rejects with the code `printFailed` for a damaged or blank file. */
-export async function parsePrintedPdf(bytes: Uint8Array): Promise<[PrintedPage, ...PrintedPage[]]> {
+export async function parsePrintedPdf(bytes: Uint8Array): Promise<PrintedPage[]> {
   try {
     return await readPages(bytes);
   } catch (error) {

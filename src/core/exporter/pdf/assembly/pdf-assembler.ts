@@ -1,18 +1,16 @@
 import type { TextDirection } from '../../../chat/model';
 import { AppError } from '../../../errors/app-error';
-import type { Palette } from '../../html/styles/palette';
-import type { Frame, PageGeometry } from '../page-geometry';
+import type { Frame } from '../page-geometry';
 import { FormCopier } from './form-copier';
 import type { ObjectWriter } from './object-writer';
 import { createPeriodBookmarks, writeOutline, type Bookmark } from './outline';
+import type { PageOptions } from './page-content';
 import { PageFlow, type Placement, type Section } from './page-flow';
 import { writePageTree } from './page-tree';
 import type { PrintedPage } from './parse-printed-pdf';
 import { formatTextString } from './pdf-syntax';
 
-export interface AssemblyOptions {
-  geometry: PageGeometry;
-  palette: Palette;
+export interface AssemblyOptions extends PageOptions {
   title: string;
   direction: TextDirection;
   hasDaysInFooter: boolean;
@@ -52,7 +50,7 @@ export class PdfAssembler {
   }
 
   async addChunk({ sectionName, pages, startOffsetPt, bookmarkTitle }: PrintedChunk): Promise<void> {
-    const copier = new FormCopier(this.writer);
+    const copier = new FormCopier(this.writer, this.options.isGrayscale);
     const flowPages = sectionName === 'frontMatter' ? await this.takeRepeatedElements(copier, pages) : pages;
     for (const [index, page] of flowPages.entries()) {
       const offsetPt = index === 0 ? startOffsetPt : 0;
