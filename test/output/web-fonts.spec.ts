@@ -20,7 +20,8 @@ interface UsedFont {
 
 /** Asks Chromium which fonts drew each element. */
 async function listUsedFonts(page: Page, selector: string): Promise<UsedFont[][]> {
-  await page.evaluate(() => document.body.offsetHeight && document.fonts.ready);
+  await page.locator(selector).last().boundingBox();
+  await page.evaluate(() => document.fonts.ready);
   await page.screenshot();
   const session = await page.context().newCDPSession(page);
   const { root } = await session.send('DOM.getDocument');
