@@ -1,19 +1,19 @@
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { crc32 } from 'node:zlib';
-import yauzl from 'yauzl';
+import type { Entry } from 'yauzl';
 
 import type { ArchiveEntry, Archives } from '../../src/services/archives';
 import { createStorageRoot, type StorageRoot } from './storage-root';
 
 /** Decodes names as UTF-8 with or without the archive's flag, as the phone libraries do. */
-function toArchiveEntry(entry: yauzl.Entry): ArchiveEntry {
+function toArchiveEntry(entry: Entry): ArchiveEntry {
   const path = entry.fileNameRaw.toString('utf8');
   return { path, bytes: entry.uncompressedSize, isDirectory: path.endsWith('/'), isEncrypted: entry.isEncrypted() };
 }
 
 /** yauzl leaves this check to its caller. Without it, a damaged entry would be extracted with wrong bytes. */
-function createChecksumVerifier(entry: yauzl.Entry) {
+function createChecksumVerifier(entry: Entry) {
   return async function* verifyChecksum(chunks: AsyncIterable<Buffer>) {
     let checksum = 0;
     for await (const chunk of chunks) {
@@ -25,8 +25,10 @@ function createChecksumVerifier(entry: yauzl.Entry) {
 }
 
 export function createNodeArchives(root: StorageRoot): Archives {
-  const openArchive = (archivePath: string) =>
-    yauzl.openPromise(root.resolvePath(archivePath), { decodeStrings: false });
+  async function openArchive(archivePath: string) {
+    const { openPromise } = await import('yauzl');
+    return openPromise(root.resolvePath(archivePath), { decodeStrings: false });
+  }
 
   return {
     async listEntries(archivePath) {

@@ -61,7 +61,7 @@ export async function findDatedSections(transcript: ScannedTranscript, options: 
   for (const section of await splitIntoSections(transcript, options, signal)) {
     let { records } = section;
     if (transcript.hasCarriageReturns && records[0].header.hour.family !== 'dash') {
-      records = await mergeUnterminatedRecords(records, options, signal);
+      records = await mergeUnterminatedRecords(records, transcript, options, signal);
     }
     assertKnownClock(records);
     const decision = detectDateOrder(records, options);

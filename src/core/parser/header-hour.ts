@@ -15,6 +15,8 @@ export interface HeaderHour {
   clock: 'h12' | 'h24' | 'unknown';
   /** The day period as written, or an empty string. */
   words: string;
+  /** The hour as written. */
+  digits: string;
   /** From 0 to 23. */
   value: number;
   /** `THH:` */
@@ -32,7 +34,7 @@ export interface HourText {
 }
 
 const START_PATTERN = /^(\D*)(\d+)(.+)$/;
-const ENDING_PATTERN = /^(.*?)(\] ?|\s[-–] ?|: )$/;
+const ENDING_PATTERN = /^(.*?)(\]\s?|\s[-–]\s?|:\s)$/;
 
 /** Eras, and the words for "year", "at" and "o'clock". They are matched before case folding: `ap.` is a day period. */
 const UNIT_WORD_PATTERN = /(?:^|\s)(?:BE|AP|AD|г|р|ж|ч|klo|kl|Uhr|um|à|às|h|น|พ\.ศ|ค\.ศ|ه\.ش|هـ\.ش)\.?(?=\s|$)/g;
@@ -71,6 +73,7 @@ export function parseHeaderHour({ start, ending, isBeforeDate, hasSeconds }: Hou
     shape: [family, isBeforeDate, hasSeconds, separator.trim(), /[,،]/.test(before + after)].join(),
     clock: words === '' ? 'h24' : periodHour === null ? 'unknown' : 'h12',
     words,
+    digits,
     value,
     isoText: toIsoText(value),
   };
@@ -78,14 +81,14 @@ export function parseHeaderHour({ start, ending, isBeforeDate, hasSeconds }: Hou
 
 /** The day periods of Basque and Marathi phones, which write no word for part of the evening. */
 const INCOMPLETE_PERIOD_PATTERN = /^(?:in the \w+|at night|सकाळ|दुपार|संध्याकाळ|रात्र|पहाट)/;
-const WORDLESS_EVENING_HOURS = [4, 5, 6, 7, 8, 9];
+const WORDLESS_EVENING_HOUR_PATTERN = /^[4-9]$/;
 
 /** Changes the headers without a day period to evening hours, when `hours` shows that the phone omits that word. */
 export function resolveEmptyDayPeriods(hours: readonly HeaderHour[]): void {
   const shapes = new Set(hours.filter(({ words }) => INCOMPLETE_PERIOD_PATTERN.test(words)).map(({ shape }) => shape));
-  const wordlessHours = hours.filter(({ clock, shape }) => clock === 'h24' && shapes.has(shape));
-  if (!wordlessHours.every(({ value }) => WORDLESS_EVENING_HOURS.includes(value))) return;
-  for (const hour of wordlessHours) {
+  const isWordlessEvening = ({ clock, shape, digits }: HeaderHour) =>
+    clock === 'h24' && shapes.has(shape) && WORDLESS_EVENING_HOUR_PATTERN.test(digits);
+  for (const hour of hours.filter(isWordlessEvening)) {
     Object.assign(hour, { clock: 'h12', value: hour.value + 12, isoText: toIsoText(hour.value + 12) });
   }
 }

@@ -7,7 +7,7 @@ const DATE_SEPARATOR = '[\\u200e\\u200f]?[-/.]\\s?';
 const DATE = `\\d{1,4}${DATE_SEPARATOR}\\d\\d?${DATE_SEPARATOR}\\d{1,4}`;
 const HOUR = '\\d\\d?(?:[:.]|\\sh\\s)';
 const MINUTES = '\\d\\d(?:[:.]\\d\\d)?';
-const ENDING = `${WORD_CHARACTER}{0,32}?(?:\\] ?|\\s[-–](?: |$)|: )`;
+const ENDING = `${WORD_CHARACTER}{0,32}?(?:\\]\\s?|\\s[-–](?:\\s|$)|:\\s)`;
 
 const DATE_FIRST_PATTERN = new RegExp(
   `^${MARKS}(\\[?)${MARKS}(${DATE})(${WORD_CHARACTER}{1,32}${HOUR})(${MINUTES})(${ENDING})`,

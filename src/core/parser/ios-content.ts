@@ -8,7 +8,13 @@ import {
   type MessageContent,
 } from './common-content';
 import { findLastMarkIndex, startsWithMark, stripMarks } from './direction-marks';
-import { createIosPlaceholder, readIosAttachment, readIosPlaceholder, splitBracketedSuffix } from './ios-media';
+import {
+  createIosPlaceholder,
+  moveMarkerToEnd,
+  readIosAttachment,
+  readIosPlaceholder,
+  splitBracketedSuffix,
+} from './ios-media';
 import { describesDeletedMessage, isEncryptionNotice, OMITTED_WORD_PATTERN } from './marker-stems';
 import { memoize } from './memoize';
 import { readPoll } from './polls';
@@ -55,6 +61,7 @@ function readSuffixes(message: Message, isMediaRecord: boolean, context: Content
 }
 
 function classifyMarkedMessage(message: Message, isMediaRecord: boolean, context: ContentOptions): void {
+  if (isMediaRecord) message.body = moveMarkerToEnd(message.body);
   const content =
     readSuffixes(message, isMediaRecord, context) ??
     (context.hasDirectionMarks ? readMarkedContent(message.body, isMediaRecord) : readUnmarkedContent(message));
@@ -64,7 +71,7 @@ function classifyMarkedMessage(message: Message, isMediaRecord: boolean, context
 
 /** Returns the type of a body that is only a mark and a placeholder. */
 function readPlaceholderType(body: string): MediaType | null {
-  const content = body.endsWith('>') ? null : readMarkedContent(body, true);
+  const content = body.includes('>') ? null : readMarkedContent(body, true);
   return content?.body === '' && content.media?.fileName === null ? content.media.type : null;
 }
 

@@ -61,6 +61,16 @@ export function createIosPlaceholder(text: string, words: string): MessageConten
   return isFileName ? createOmittedMedia('document', '', title) : createOmittedMedia(type, text);
 }
 
+/** The marker of a media record normally ends its body. Text after it is moved before it, where captions stand. */
+export function moveMarkerToEnd(body: string): string {
+  const start = findLastMarkIndex(body);
+  if (start < 0 || body.endsWith('>')) return body;
+  const end = body[start + 1] === '<' ? body.indexOf('>', start) + 1 : body.indexOf('\n', start);
+  return end > 0
+    ? `${(body.slice(0, start) + body.slice(end).trimStart()).trim()} ${body.slice(start, end).trimEnd()}`
+    : body;
+}
+
 /** Reads a body that ends in a mark and the words of a placeholder. */
 export function readIosPlaceholder(body: string): MessageContent | null {
   const markIndex = findLastMarkIndex(body);

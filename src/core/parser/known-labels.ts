@@ -4,7 +4,7 @@ import { isEncryptionNotice } from './marker-stems';
 import { getRecordContent, type TranscriptRecord } from './record';
 
 /** A label, a mark, and a sentence that is too long for a placeholder. */
-const MARKED_NOTICE_PATTERN = /^(.{1,256}?): ?[\u200e\u200f\u202b][^<\n]{40}/;
+const MARKED_NOTICE_PATTERN = /^(.{1,256}?):\s?[\u200e\u200f\u202b][^<\n]{40}/;
 
 /** Returns the label of an iPhone's first record when that is the encryption notice. The label is the chat's name. */
 export function readNoticeLabel(record: TranscriptRecord): string | null {

@@ -23,7 +23,7 @@ export function findLabelText(content: string): string {
   let index = content.indexOf(':');
   while (index > 0 && index <= MAX_LABEL_LENGTH) {
     const next = content[index + 1];
-    if (next === ' ') return content.slice(0, index + 2);
+    if (next === ' ' || next === '\u00a0') return content.slice(0, index + 2);
     if (next === '\u200e' || next === '\u200f' || next === undefined) return content.slice(0, index + 1);
     index = content.indexOf(':', index + 1);
   }
@@ -44,7 +44,7 @@ function countQuotationMarks(text: string): number {
 
 /** Returns null when `text` is empty or is the start of a system line. */
 export function parseLabel(text: string): Label | null {
-  const displayName = toDisplayName(text.replace(/: ?$/, ''));
+  const displayName = toDisplayName(text.replace(/:\s?$/, ''));
   if (displayName === '' || NOTICE_LABEL_PATTERN.test(displayName)) return null;
   // A mark at the very end, as in `Bo 6'2"`, opens nothing.
   const hasUnclosedQuotation =

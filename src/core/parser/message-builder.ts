@@ -5,8 +5,7 @@ import type { ContentOptions, MessageClassifier } from './common-content';
 import type { HeaderDate } from './header-date';
 import { createIosClassifier } from './ios-content';
 import { closesQuotation } from './labels';
-import { memoize } from './memoize';
-import { createParticipant } from './participants';
+import { createParticipant, toParticipantId } from './participants';
 import { getRecordContent, type Header, type TranscriptRecord } from './record';
 import { classifyWebMessage, WEB_SYSTEM_PREFIX } from './web-content';
 
@@ -52,15 +51,16 @@ export function createTimeFormatter(order: DateOrder): (record: TranscriptRecord
 
 export function createMessageBuilder(options: ContentOptions): MessageBuilder {
   const messages: Message[] = [];
-  const participants: Participant[] = [];
+  const participantsById = new Map<string, Participant>();
   const android = createAndroidClassifier(options);
   const classifyIosMessage = createIosClassifier(options);
 
-  const getParticipant = memoize((displayName) => {
-    const participant = createParticipant(displayName, participants.length);
-    participants.push(participant);
+  function getParticipant(displayName: string): Participant {
+    const id = toParticipantId(displayName);
+    const participant = participantsById.get(id) ?? createParticipant(displayName, participantsById.size);
+    participantsById.set(id, participant);
     return participant;
-  });
+  }
 
   function addSystemLine(text: string, sentAt: WallClockTime): void {
     const message = createMessage(messages.length, sentAt, text);
@@ -97,7 +97,7 @@ export function createMessageBuilder(options: ContentOptions): MessageBuilder {
     addSystemLine,
     finish() {
       android.finish();
-      return { messages, participants };
+      return { messages, participants: [...participantsById.values()] };
     },
   };
 }

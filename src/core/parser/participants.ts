@@ -3,9 +3,9 @@ import { toAsciiDigits } from './digits';
 
 const MIN_PHONE_DIGIT_COUNT = 7;
 
-/** The prefix keeps a name such as `__proto__` safe as an object key. */
+/** Composed and decomposed accents give one id. The prefix keeps a name such as `__proto__` safe as an object key. */
 export function toParticipantId(displayName: string): string {
-  return `sender:${displayName}`;
+  return `sender:${displayName.normalize()}`;
 }
 
 function isPhoneNumber(displayName: string): boolean {

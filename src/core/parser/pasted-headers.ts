@@ -117,10 +117,15 @@ export async function splitIntoSections(
  * An iPhone ends each record with CRLF and breaks lines inside a message with LF, so a header after a bare LF is a
  * continuation line. The exception is a file whose line endings an editor has mixed.
  */
-export async function mergeUnterminatedRecords(records: RecordRun, hints: DateOrderHints, signal: AbortSignal) {
+export async function mergeUnterminatedRecords(
+  records: RecordRun,
+  { hasReturnsInsideRecords }: ScannedTranscript,
+  hints: DateOrderHints,
+  signal: AbortSignal,
+) {
   const bareCount = records.filter((record) => record.followsBareLineFeed).length;
   if (bareCount === 0) return records;
-  const hasMixedEndings = bareCount >= Math.max(3, records.length / 4);
+  const hasMixedEndings = hasReturnsInsideRecords || bareCount >= Math.max(3, records.length / 4);
   const hasSameEnding = (first: TranscriptRecord, second: TranscriptRecord) =>
     first.followsBareLineFeed === second.followsBareLineFeed;
   const runs = await groupIntoRuns(records.slice(1), hasSameEnding, signal);

@@ -10,6 +10,8 @@ export interface ScannedTranscript {
   /** True when no header differs in shape from another. */
   hasOneShape: boolean;
   hasCarriageReturns: boolean;
+  /** True when a CR precedes a continuation line, which an iPhone does not write. */
+  hasReturnsInsideRecords: boolean;
   /** False for an iPhone export whose marks an editor removed. It is not determined for Android exports. */
   hasDirectionMarks: boolean;
 }
@@ -37,6 +39,7 @@ export function createRecordScanner(): RecordScanner {
   let lineCount = 0;
   let followsBareLineFeed = false;
   let hasCarriageReturns = false;
+  let hasReturnsInsideRecords = false;
   let hasDirectionMarks = false;
 
   /** Scans `text` from `start` to `end`, where a line ends. A line ends in LF, CRLF or CR. */
@@ -53,6 +56,7 @@ export function createRecordScanner(): RecordScanner {
         records.push(record);
         currentRecord = record;
       } else {
+        hasReturnsInsideRecords ||= !followsBareLineFeed && lineEnd > lineStart && records.length > 0;
         currentRecord.body += `\n${text.slice(lineStart, lineEnd)}`;
       }
 
@@ -88,7 +92,14 @@ export function createRecordScanner(): RecordScanner {
       scanPartialLine('');
       resolveEmptyDayPeriods(hours);
       const hasOneShape = dateShapes.size === 1 && new Set(hours.map(({ shape, clock }) => shape + clock)).size === 1;
-      return { preamble: preamble.body.trim(), records, hasOneShape, hasCarriageReturns, hasDirectionMarks };
+      return {
+        preamble: preamble.body.trim(),
+        records,
+        hasOneShape,
+        hasCarriageReturns,
+        hasReturnsInsideRecords,
+        hasDirectionMarks,
+      };
     },
   };
 }

@@ -73,6 +73,12 @@ it('reads an iPhone export whose line endings an editor has mixed', async () => 
   expect(listBodies(await parseSlices(lines))).toEqual(Array(7).fill('hi'));
 });
 
+it('takes a CRLF inside a message as a sign of mixed line endings', async () => {
+  const chat = await parseSlices(['[15/03/2024, 09:00:00] Ana: one\n[15/03/2024, 09:01:00] Bo: two\r\nthree\n']);
+
+  expect(listBodies(chat)).toEqual(['one', 'two\nthree']);
+});
+
 it.each(['31/02/2024, 08:00 - Bo: no such day', '[14/03, 08:00] Bo: no year', 'a\nb\nc\nd\ne\nf'])(
   'keeps %j before the first header as a system line',
   async (text) => {

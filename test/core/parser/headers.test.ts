@@ -27,7 +27,11 @@ it.each([
 });
 
 it('reads a header without a day period as evening on a phone that omits that word', async () => {
-  const chat = await parseLines(['15/3/24, सकाळ 9:05 - Ana: one', '15/3/24,  7:05 - Ana: two']);
+  const chat = await parseLines([
+    '15/3/24, सकाळ 9:05 - Ana: one',
+    '15/3/24,  7:05 - Ana: two',
+    '1.3.24, 18:00 - Bo: pasted',
+  ]);
 
   expect(listTimes(chat)).toEqual(['2024-03-15T09:05:00', '2024-03-15T19:05:00']);
 });

@@ -88,6 +88,13 @@ describe('iPhone', () => {
     expect(await parseIosMedia(body)).toMatchObject({ body: 'Look', isEdited: true, media: { type: 'photo' } });
   });
 
+  it.each(['\u200eimage omitted\nLook', '\u200e<attached: 00000012-PHOTO-2024-03-15-09-00-00.jpg> Look'])(
+    'keeps the caption after the marker in %j',
+    async (body) => {
+      expect(await parseIosMedia(body)).toMatchObject({ body: 'Look', media: { type: 'photo' } });
+    },
+  );
+
   it('names an omitted document after its title', async () => {
     const { media } = await parseIosMedia('Menu.pdf • \u200e1 Seite \u200eDokument weggelassen');
 

@@ -20,6 +20,15 @@ it('does not look for a label in a continuation line', async () => {
   ]);
 });
 
+it('takes a name with no-break spaces or decomposed accents for the same sender', async () => {
+  const { participants } = await parseLines([
+    '15/03/2024, 09:00 - In\u00e9s Roble: one',
+    '15/03/2024,\u00a009:01\u00a0-\u00a0Ine\u0301s\u00a0Roble:\u00a0two',
+  ]);
+
+  expect(participants).toMatchObject([{ displayName: 'In\u00e9s Roble', messageCount: 2 }]);
+});
+
 it('lists participants in the order of their first message', async () => {
   const { participants } = await parseLines([
     '15/03/2024, 09:00 - \u202a+44 7700 900123\u202c: one',
