@@ -33,8 +33,8 @@ export interface PrintedPage {
   links: PrintedLink[];
 }
 
-/** A tick waits for a timer, about a frame in React Native. This many objects take about as long as a time slice. */
-const OBJECTS_PER_TICK = 150;
+/** A tick costs about a frame in React Native. The largest objects, fonts and pages, fill a time slice at this count. */
+const OBJECTS_PER_TICK = 75;
 
 /** The operators that show text or paint an image. */
 const VISIBLE_CONTENT_PATTERN = /\b(?:Tj|TJ|Do|BI)\b/;
