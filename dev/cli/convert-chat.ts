@@ -28,18 +28,18 @@ interface ImportedChat {
 async function importInput(services: NodeServices, { inputPath, locale }: ConvertRequest) {
   if (!existsSync(inputPath)) throw new AppError('sourceUnreadable', `inputPath "${inputPath}" does not exist`);
 
-  let parseStartMs = performance.now();
+  const readingTimesMs: number[] = [];
   const { chat, chatImport } = await importChat(
     services,
     { source: createImportSource(inputPath), id: 'convert', locale, importedAt: new Date().toISOString() },
     {
       ...createSilentTask(),
       onProgress({ stage }) {
-        if (stage !== 'reading') parseStartMs = performance.now();
+        if (stage === 'reading') readingTimesMs.push(performance.now());
       },
     },
   );
-  return { chat, chatImport, parseMs: performance.now() - parseStartMs };
+  return { chat, chatImport, parseMs: (readingTimesMs.at(-1) ?? 0) - (readingTimesMs[0] ?? 0) };
 }
 
 function findParticipantId({ participants }: Chat, name: string): string {

@@ -1,5 +1,6 @@
 import { resolveDayPeriodHour } from './day-periods';
 import { stripMarks } from './direction-marks';
+import type { HeaderMatch } from './header-patterns';
 
 /** `15/03/24, 14:05 - `, `[15/03/24, 14:05:33] ` and `15/03/24, 14:05:33: `. */
 export type HeaderFamily = 'dash' | 'bracket' | 'colon';
@@ -21,16 +22,6 @@ export interface HeaderHour {
   value: number;
   /** `THH:` */
   isoText: string;
-}
-
-/** The text around the minutes and seconds of a header, without its date. */
-export interface HourText {
-  /** Words or separators, the hour, and the separator after it: `, 2:`. */
-  start: string;
-  /** Words or separators, and the header's terminator: ` PM - `. */
-  ending: string;
-  isBeforeDate: boolean;
-  hasSeconds: boolean;
 }
 
 const START_PATTERN = /^(\D*)(\d+)(.+)$/;
@@ -56,7 +47,13 @@ function toIsoText(hour: number): string {
 }
 
 /** Returns null for an impossible hour. */
-export function parseHeaderHour({ start, ending, isBeforeDate, hasSeconds }: HourText): HeaderHour | null {
+export function parseHeaderHour({
+  hour: start,
+  ending,
+  minutes,
+  isTimeFirst: isBeforeDate,
+}: HeaderMatch): HeaderHour | null {
+  const hasSeconds = minutes.length > 2;
   const [, before = '', digits, separator = ''] = START_PATTERN.exec(stripMarks(start)) ?? [];
   const [, after = '', terminator = ''] = ENDING_PATTERN.exec(stripMarks(ending)) ?? [];
   const clockHour = Number(digits);

@@ -1,19 +1,16 @@
 import { toAsciiDigits } from './digits';
-import { hasMarkAt } from './direction-marks';
-import { parseHeaderDate } from './header-date';
-import { parseHeaderHour, type HeaderHour } from './header-hour';
-import { matchHeader, type HeaderMatch } from './header-patterns';
+import { isReusable, type HeaderParser } from './header-parser';
 import { findLabelText, parseLabel, type Label } from './labels';
 import { memoize } from './memoize';
 import type { Header, Minutes, TranscriptRecord } from './record';
 
-export interface RecordReader {
-  /** Reads the line `text.slice(start, end)`. Returns null when it does not start with a possible date and time. */
-  readRecord(text: string, start: number, end: number, followsBareLineFeed: boolean): TranscriptRecord | null;
-  /** The distinct hours and date shapes of the headers so far. */
-  hours: HeaderHour[];
-  dateShapes: Set<string>;
-}
+/** Reads the line `text.slice(start, end)`. Returns null when it does not start with a possible date and time. */
+export type RecordReader = (
+  text: string,
+  start: number,
+  end: number,
+  followsBareLineFeed: boolean,
+) => TranscriptRecord | null;
 
 const MINUTES_PATTERN = /^[0-5]\d:[0-5]\d$/;
 
@@ -23,51 +20,11 @@ function parseMinutes(text: string): Minutes | null {
   return MINUTES_PATTERN.test(isoText) ? { text, isoText } : null;
 }
 
-/** Returns a cached `parseHeaderHour`. The caches are nested, because joining their keys is slower than two lookups. */
-function createHourCache(hours: HeaderHour[]): (match: HeaderMatch) => HeaderHour | null {
-  const createCache = (isBeforeDate: boolean, hasSeconds: boolean) =>
-    memoize((ending) =>
-      memoize((start) => {
-        const hour = parseHeaderHour({ start, ending, isBeforeDate, hasSeconds });
-        if (hour) hours.push(hour);
-        return hour;
-      }),
-    );
-  const dateFirstCaches = { withSeconds: createCache(false, true), withoutSeconds: createCache(false, false) };
-  const timeFirstCaches = { withSeconds: createCache(true, true), withoutSeconds: createCache(true, false) };
-  return ({ isTimeFirst, minutes, ending, hour }) => {
-    const caches = isTimeFirst ? timeFirstCaches : dateFirstCaches;
-    return (minutes.length > 2 ? caches.withSeconds : caches.withoutSeconds)(ending)(hour);
-  };
-}
-
-export function createRecordReader(): RecordReader {
-  const hours: HeaderHour[] = [];
-  const dateShapes = new Set<string>();
-  const getDate = memoize((text) => {
-    const date = parseHeaderDate(text);
-    if (date) dateShapes.add(date.shape);
-    return date;
-  });
-  const getHour = createHourCache(hours);
+export function createRecordReader({ parseHeader }: HeaderParser): RecordReader {
   const minutesByDigits = new Map<number, Minutes | null>();
   const getLabel = memoize(parseLabel);
   const recentLabelsByStartCode = new Map<number, Label>();
   let previousHeader: Header | null = null;
-
-  function parseHeader(line: string): Header | null {
-    const match = matchHeader(line);
-    const date = match && getDate(match.date);
-    const hour = date && getHour(match);
-    if (!hour || (hour.family === 'bracket') !== match.isBracketed) return null;
-    const start = line.slice(0, match.minutesIndex);
-    const endingIndex = match.minutesIndex + match.minutes.length;
-    const ending = hour.isBeforeDate ? line.slice(endingIndex, match.length) : match.ending;
-    const header = { date, hour, start, ending, endingIndex, isMarked: hasMarkAt(line, 0) };
-    // Without its final space, a header is also the start of lines that are no header.
-    if (ending.endsWith(' ')) previousHeader = header;
-    return header;
-  }
 
   /** The low four bits of a digit's code tell it from the other digits of its script. */
   function readMinutes(text: string, start: number, end: number): Minutes | null {
@@ -87,14 +44,18 @@ export function createRecordReader(): RecordReader {
     return label;
   }
 
-  /** Most lines repeat the previous header but for its minutes, and a recent label. They need no pattern. */
-  function readRecord(text: string, start: number, end: number, followsBareLineFeed: boolean): TranscriptRecord | null {
-    const isRepeated =
-      previousHeader !== null &&
-      text.startsWith(previousHeader.start, start) &&
-      text.startsWith(previousHeader.ending, start + previousHeader.endingIndex);
-    const header = isRepeated ? previousHeader : parseHeader(text.slice(start, end));
-    if (!header) return null;
+  // Most lines repeat the previous header but for its minutes, and a recent label. They need no parsing.
+  return (text, start, end, followsBareLineFeed) => {
+    let header = previousHeader;
+    if (
+      !header ||
+      !text.startsWith(header.start, start) ||
+      !text.startsWith(header.ending, start + header.endingIndex)
+    ) {
+      header = parseHeader(text, start, end);
+      if (!header) return null;
+      if (isReusable(header)) previousHeader = header;
+    }
     const minutes = readMinutes(text, start + header.start.length, start + header.endingIndex);
     if (!minutes) return null;
 
@@ -104,7 +65,5 @@ export function createRecordReader(): RecordReader {
     const label = isRecent ? recentLabel : readLabel(text.slice(labelStart, end));
     const body = text.slice(label ? labelStart + label.text.length : labelStart, end);
     return { header, minutes, label, body, followsBareLineFeed };
-  }
-
-  return { readRecord, hours, dateShapes };
+  };
 }

@@ -1,4 +1,5 @@
 import { resolveEmptyDayPeriods } from './header-hour';
+import { createHeaderParser } from './header-parser';
 import type { TranscriptRecord } from './record';
 import { createRecordReader } from './record-reader';
 
@@ -31,7 +32,8 @@ function findCharacter(text: string, character: string, start: number): number {
 
 /** Splits a transcript into records, slice by slice, so that its whole text is never one string. */
 export function createRecordScanner(): RecordScanner {
-  const { readRecord, hours, dateShapes } = createRecordReader();
+  const headerParser = createHeaderParser();
+  const readRecord = createRecordReader(headerParser);
   const records: TranscriptRecord[] = [];
   const preamble = { body: '' };
   let currentRecord = preamble;
@@ -90,6 +92,7 @@ export function createRecordScanner(): RecordScanner {
     getLineCount: () => lineCount,
     finish() {
       scanPartialLine('');
+      const { hours, dateShapes } = headerParser;
       resolveEmptyDayPeriods(hours);
       const hasOneShape = dateShapes.size === 1 && new Set(hours.map(({ shape, clock }) => shape + clock)).size === 1;
       return {
