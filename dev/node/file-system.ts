@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { closeSync, createReadStream, existsSync, openSync, readSync, statSync } from 'node:fs';
+import { appendFileSync, closeSync, createReadStream, existsSync, openSync, readSync, statSync } from 'node:fs';
 import { open, readdir, readFile, rename, rm, statfs } from 'node:fs/promises';
 import { pathToFileURL } from 'node:url';
 
@@ -40,7 +40,7 @@ export function createNodeFileSystem({ directory, resolvePath, prepareOutputPath
     },
     async openWriter(path) {
       const handle = await open(await prepareOutputPath(path), 'w');
-      return { write: (data) => handle.appendFile(data), close: () => handle.close() };
+      return { write: async (data) => appendFileSync(handle.fd, data), close: () => handle.close() };
     },
     async move(source, destination) {
       if (existsSync(resolvePath(destination))) throw new Error(`destination "${destination}" already exists`);

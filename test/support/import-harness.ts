@@ -12,7 +12,7 @@ import type { ImportSource } from '../../src/services/import-sources';
 import { createTemporaryServices } from './temporary-services';
 
 /** File contents by relative path. */
-export type FileContents = Record<string, string | Buffer>;
+type FileContents = Record<string, string | Buffer>;
 
 /** Writes sources outside the app's storage, and imports them with the Node services. */
 export function createImportHarness() {

@@ -10,7 +10,7 @@ import { assertTranscriptSize } from './limits';
 import { readTextSlices } from './read-text';
 import type { ImportManifest } from './work-directory';
 
-export interface ReadChatRequest extends ImportManifest {
+interface ReadChatRequest extends ImportManifest {
   contentDirectory: StoragePath;
   fileIndex: FileIndex;
   /** Replaces the detected order where that is ambiguous. */

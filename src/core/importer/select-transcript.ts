@@ -9,7 +9,7 @@ import { readChat } from './read-chat';
 /** The second size passes the longest possible message, for a transcript that was cut inside one. */
 const PROBE_SIZES_BYTES = [4 * 1024, 256 * 1024];
 
-export interface TranscriptSearch {
+interface TranscriptSearch {
   files: FileSystem;
   contentDirectory: StoragePath;
   locale: string;

@@ -20,14 +20,14 @@ import type { ImportManifest } from './work-directory';
 
 export type ImportServices = Pick<CoreServices, 'files' | 'sources' | 'archives'>;
 
-export interface UnpackContext extends ImportServices, Task<ImportProgress> {
+interface UnpackContext extends ImportServices, Task<ImportProgress> {
   contentDirectory: StoragePath;
   /** Holds one file until its signature is known, and an archive until it is extracted. */
   stagingPath: StoragePath;
   locale: string;
 }
 
-export interface UnpackedExport extends Omit<ImportManifest, 'locale'> {
+interface UnpackedExport extends Omit<ImportManifest, 'locale'> {
   sourceKind: SourceKind;
 }
 

@@ -102,7 +102,7 @@ function classifyMarkedMessage(message: Message, context: AndroidContext): void 
   else proposeMedia(message, context);
 }
 
-export interface AndroidClassifier {
+interface AndroidClassifier {
   classifyMessage: MessageClassifier;
   /** Classifies the messages whose marker words only the whole transcript confirms. */
   finish(): void;

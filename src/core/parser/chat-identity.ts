@@ -1,7 +1,7 @@
 import type { Chat, ExportPlatform, Participant } from '../chat/model';
 import { toDisplayName } from './labels';
 
-export interface ChatNameSources {
+interface ChatNameSources {
   /** The transcript's name, then the names of the directories and archives around it, innermost first. */
   fileNames: readonly string[];
   /** The heading of `chat.md`, or the label of an iPhone's encryption notice. */

@@ -3,13 +3,14 @@ import { AppError } from '../errors/app-error';
 import { yieldToUi } from '../tasks/task';
 import { detectDateOrder, type DateOrderDecision, type DateOrderHints } from './date-order';
 import { mergeUnterminatedRecords, splitIntoSections, type Section } from './pasted-headers';
+import { getPlatform } from './platform';
 import { appendAsContinuation, type RecordRun } from './record-runs';
 import type { ScannedTranscript } from './record-scanner';
 
 /** Each date of `records` is valid in `order`. */
 export interface DatedSection extends Section, DateOrderDecision {}
 
-export interface DatingOptions extends DateOrderHints {
+interface DatingOptions extends DateOrderHints {
   /** Replaces the detected order where that is ambiguous. */
   dateOrder: DateOrder | null;
 }
@@ -60,7 +61,7 @@ export async function findDatedSections(transcript: ScannedTranscript, options: 
   const sections: DatedSection[] = [];
   for (const section of await splitIntoSections(transcript, options, signal)) {
     let { records } = section;
-    if (transcript.hasCarriageReturns && records[0].header.hour.family !== 'dash') {
+    if (transcript.hasCarriageReturns && getPlatform(records[0], options.isWebExport) === 'ios') {
       records = await mergeUnterminatedRecords(records, transcript, options, signal);
     }
     assertKnownClock(records);

@@ -3,7 +3,7 @@ import { stripMarks } from './direction-marks';
 import type { HeaderMatch } from './header-patterns';
 
 /** `15/03/24, 14:05 - `, `[15/03/24, 14:05:33] ` and `15/03/24, 14:05:33: `. */
-export type HeaderFamily = 'dash' | 'bracket' | 'colon';
+type HeaderFamily = 'dash' | 'bracket' | 'colon';
 
 /** Everything in a header but its date, minutes and seconds. Headers with the same such text share one object. */
 export interface HeaderHour {

@@ -15,7 +15,7 @@ const NAME_PREFIX_PATTERN = /^\d{8}-/;
 const PAGE_COUNT_PATTERN = /\s•\s(?:[\u200e\u200f]|\d{1,5} )[^•\n]{1,32}$/;
 
 /** A body that ends in `<words>`. */
-export interface BracketedSuffix {
+interface BracketedSuffix {
   text: string;
   words: string;
   isMarked: boolean;

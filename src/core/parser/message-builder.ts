@@ -9,7 +9,7 @@ import { createParticipant, toParticipantId } from './participants';
 import { getRecordContent, type Header, type TranscriptRecord } from './record';
 import { classifyWebMessage, WEB_SYSTEM_PREFIX } from './web-content';
 
-export interface MessageBuilder {
+interface MessageBuilder {
   /** The returned function adds the message of a record whose date is valid in `order`. */
   createRecordAdder(order: DateOrder, platform: ExportPlatform): (record: TranscriptRecord) => void;
   addSystemLine(text: string, sentAt: WallClockTime): void;

@@ -1,4 +1,4 @@
-import type { Chat, DateOrder, ExportPlatform } from '../chat/model';
+import type { Chat, DateOrder } from '../chat/model';
 import { AppError } from '../errors/app-error';
 import type { Task } from '../tasks/task';
 import { forEachBatch } from './batches';
@@ -10,7 +10,7 @@ import { applyLabelWithColon, readNoticeLabel } from './known-labels';
 import { toDisplayName } from './labels';
 import { isEncryptionNotice } from './marker-stems';
 import { createMessageBuilder, createTimeFormatter } from './message-builder';
-import type { TranscriptRecord } from './record';
+import { getPlatform } from './platform';
 import type { ScannedTranscript } from './record-scanner';
 import { applyMarkdown, readMarkdownChatName } from './web-markdown';
 
@@ -30,12 +30,6 @@ const MAX_TITLE_LINE_COUNT = 5;
 
 /** A time, then a label: the start of a message whose header the parser cannot date. */
 const UNDATED_MESSAGE_PATTERN = /^[\u200e\u200f]?\[?\d[^\n]{0,24}\d[:.]\d\d[^\n]{1,80}: /;
-
-function getPlatform({ header: { hour } }: TranscriptRecord, isWebExport: boolean): ExportPlatform {
-  if (hour.family === 'dash') return 'android';
-  const isCopiedFromWeb = hour.family === 'bracket' && hour.isBeforeDate && !hour.hasSeconds;
-  return isWebExport || isCopiedFromWeb ? 'web' : 'ios';
-}
 
 /** A short title before the first header is no message. Anything more is kept, so that no text is lost. */
 function hasMessageText(preamble: string): boolean {

@@ -5,12 +5,7 @@ import { memoize } from './memoize';
 import type { Header, Minutes, TranscriptRecord } from './record';
 
 /** Reads the line `text.slice(start, end)`. Returns null when it does not start with a possible date and time. */
-export type RecordReader = (
-  text: string,
-  start: number,
-  end: number,
-  followsBareLineFeed: boolean,
-) => TranscriptRecord | null;
+type RecordReader = (text: string, start: number, end: number, followsBareLineFeed: boolean) => TranscriptRecord | null;
 
 const MINUTES_PATTERN = /^[0-5]\d:[0-5]\d$/;
 
@@ -26,11 +21,12 @@ export function createRecordReader({ parseHeader }: HeaderParser): RecordReader 
   const recentLabelsByStartCode = new Map<number, Label>();
   let previousHeader: Header | null = null;
 
-  /** The low four bits of a digit's code tell it from the other digits of its script. */
+  /** The cache key holds the low four bits of each digit's code, so a cached value costs no string allocation. */
   function readMinutes(text: string, start: number, end: number): Minutes | null {
     let key = ((text.charCodeAt(start) & 15) << 4) | (text.charCodeAt(start + 1) & 15);
-    if (end - start > 2)
-      key |= ((text.charCodeAt(end - 2) & 15) << 12) | ((text.charCodeAt(end - 1) & 15) << 8) | 0x10000;
+    if (end - start > 2) {
+      key |= 0x10000 | ((text.charCodeAt(end - 2) & 15) << 12) | ((text.charCodeAt(end - 1) & 15) << 8);
+    }
     const cachedMinutes = minutesByDigits.get(key);
     if (cachedMinutes && text.startsWith(cachedMinutes.text, start)) return cachedMinutes;
     const minutes = parseMinutes(text.slice(start, end));

@@ -17,7 +17,7 @@ export interface ScannedTranscript {
   hasDirectionMarks: boolean;
 }
 
-export interface RecordScanner {
+interface RecordScanner {
   /** `text` is the next slice of the transcript. It can end inside a line. */
   append(text: string): void;
   getLineCount(): number;

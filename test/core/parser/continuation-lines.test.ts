@@ -79,6 +79,12 @@ it('takes a CRLF inside a message as a sign of mixed line endings', async () => 
   expect(listBodies(chat)).toEqual(['one', 'two\nthree']);
 });
 
+it('accepts either line ending before a header that was copied from the web client', async () => {
+  const chat = await parseSlices(['[09:00, 15/03/2024] Ana: one\n[09:01, 15/03/2024] Bo: two\r\n']);
+
+  expect(listBodies(chat)).toEqual(['one', 'two']);
+});
+
 it.each(['31/02/2024, 08:00 - Bo: no such day', '[14/03, 08:00] Bo: no year', 'a\nb\nc\nd\ne\nf'])(
   'keeps %j before the first header as a system line',
   async (text) => {
