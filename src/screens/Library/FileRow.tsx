@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef } from 'react';
+import { memo, useCallback, useEffect, useRef } from 'react';
 import { Pressable, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -32,6 +32,9 @@ export const FileRow = memo(function FileRow({ file, nowMs, onOpen, onAction, on
   // The list recycles this row for other files.
   useEffect(() => swipeableRef.current?.reset(), [file.id]);
 
+  // A new function would rebuild the gesture each time the row is recycled.
+  const handleSwipeStart = useCallback(() => onOpenRowChange(swipeableRef.current), [onOpenRowChange]);
+
   function openFile() {
     onOpenRowChange(null);
     onOpen(file);
@@ -51,7 +54,7 @@ export const FileRow = memo(function FileRow({ file, nowMs, onOpen, onAction, on
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => onOpenRowChange(swipeableRef.current)}
+      onSwipeableOpenStartDrag={handleSwipeStart}
       renderRightActions={() => <SwipeActions onAction={startAction} />}
     >
       <Pressable
@@ -65,20 +68,18 @@ export const FileRow = memo(function FileRow({ file, nowMs, onOpen, onAction, on
       >
         <IconTile icon={file.format === 'pdf' ? 'document-text-outline' : 'globe-outline'} />
         <View className="flex-1 gap-1">
-          <View className="flex-row items-baseline justify-between gap-3">
-            <AppText variant="headline" numberOfLines={2} className="shrink">
-              {file.title}
-            </AppText>
-            <AppText variant="caption" tone="textMuted" className="shrink-0">
-              {date}
-            </AppText>
-          </View>
-          <View className="flex-row items-center gap-2">
+          <AppText variant="headline" numberOfLines={2} className="max-w-full self-start">
+            {file.title}
+          </AppText>
+          <View className="flex-row flex-wrap items-center gap-x-2">
             <View className="rounded-md bg-accentSubtle px-1.5 py-0.5">
               <AppText variant="smallStrong">{file.format.toUpperCase()}</AppText>
             </View>
-            <AppText variant="caption" tone="textMuted" className="shrink">
+            <AppText variant="caption" tone="textMuted" className="grow">
               {size}
+            </AppText>
+            <AppText variant="caption" tone="textMuted">
+              {date}
             </AppText>
           </View>
         </View>
