@@ -63,8 +63,9 @@ function removeRepeatedName(caption: string, fileName: string): string {
   return firstLine !== '' && isRepeatedName(stripMarks(firstLine).trim(), fileName) ? otherLines : caption;
 }
 
-/** Several words without a known stem count as a placeholder once they occur twice. */
+/** A placeholder starts with a capital. Several words without a known stem count as a placeholder once they occur twice. */
 function weighPlaceholder(words: string): number {
+  if (words.charAt(0) !== words.charAt(0).toUpperCase()) return 0;
   if (MEDIA_STEM_PATTERN.test(words.toLowerCase())) return 1;
   return words.trim().includes(' ') ? 0.5 : 0;
 }

@@ -11,6 +11,8 @@ export type FindFile = (fileName: string) => MediaFile | null;
 export interface ContentOptions {
   findFile: FindFile;
   hasDirectionMarks: boolean;
+  /** True when the messenger marks its text with U+200E, so that any other leading mark was typed. */
+  isLeftToRight: boolean;
 }
 
 /** Sets the kind and content of `message`, whose `body` is still the record's. */

@@ -38,6 +38,7 @@ function getFamily(terminator: string): HeaderFamily {
 function extractWords(text: string): string {
   return text
     .replace(/^\.|[,،]/g, ' ')
+    .replaceAll('\u200d', '')
     .replace(UNIT_WORD_PATTERN, ' ')
     .trim();
 }

@@ -33,7 +33,7 @@ function readMarkedContent(body: string, isMediaRecord: boolean): MessageContent
   const placeholder = isMediaRecord ? readIosPlaceholder(body) : null;
   if (placeholder || !startsWithMark(body)) return placeholder;
   const isDeleted = body.length <= MAX_PLACEHOLDER_LENGTH && describesDeletedMessage(body);
-  return isDeleted ? { kind: 'deleted', body: '' } : { kind: 'system' };
+  return isDeleted ? { kind: 'deleted' } : { kind: 'system' };
 }
 
 /** Without marks, only the word tables can tell the messenger's text from typed text. */
@@ -66,7 +66,8 @@ function classifyMarkedMessage(message: Message, isMediaRecord: boolean, context
     readSuffixes(message, isMediaRecord, context) ??
     (context.hasDirectionMarks ? readMarkedContent(message.body, isMediaRecord) : readUnmarkedContent(message));
   // The messenger never edits its own lines, so an edited body was typed even when it starts with a mark.
-  if (content && !(content.kind === 'system' && message.isEdited)) Object.assign(message, content);
+  const isTyped = message.isEdited || (context.isLeftToRight && /^[\u200f\u202b]/.test(message.body));
+  if (content && !(content.kind === 'system' && isTyped)) Object.assign(message, content);
 }
 
 /** Returns the type of a body that is only a mark and a placeholder. */

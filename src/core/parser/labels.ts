@@ -15,12 +15,16 @@ export interface Label {
 const MAX_LABEL_LENGTH = 256;
 const QUOTATION_MARK_PATTERN = /["“”„«»「」]/g;
 
+/** An apostrophe that opens a quotation, unlike the one in the Dutch name `van 't Hof`. */
+const OPEN_SINGLE_QUOTE_PATTERN = /\s['‘‚](?![st][ -])[^'‘’]+$/;
+const CLOSING_SINGLE_QUOTE_PATTERN = /\S['‘’](?:[\s.]|$)/;
+
 /** Android notices whose wording has a colon: event changes, and additions and removals in Hungarian and Polish. */
 const NOTICE_LABEL_PATTERN = /^🗓\uFE0F? \S|(?:Hozzáadtad?|hozzáadta|[Ee]ltávolítottad?) őt$|^(?:Doda|Usun[ąę])ł[ae]ś$/;
 
 /** Returns the start of `content` up to the colon that ends a label and the space after it, or an empty string. */
 export function findLabelText(content: string): string {
-  let index = content.indexOf(':');
+  let index = content.indexOf(':', 1);
   while (index > 0 && index <= MAX_LABEL_LENGTH) {
     const next = content[index + 1];
     if (next === ' ' || next === '\u00a0') return content.slice(0, index + 2);
@@ -47,12 +51,12 @@ export function parseLabel(text: string): Label | null {
   const displayName = toDisplayName(text.replace(/:\s?$/, ''));
   if (displayName === '' || NOTICE_LABEL_PATTERN.test(displayName)) return null;
   // A mark at the very end, as in `Bo 6'2"`, opens nothing.
-  const hasUnclosedQuotation =
-    countQuotationMarks(displayName) % 2 === 1 && !countQuotationMarks(displayName.slice(-1));
+  const hasOpenDoubleQuote = countQuotationMarks(displayName) % 2 === 1 && !countQuotationMarks(displayName.slice(-1));
+  const hasUnclosedQuotation = hasOpenDoubleQuote || OPEN_SINGLE_QUOTE_PATTERN.test(displayName);
   return { text, displayName, hasUnclosedQuotation, participant: null };
 }
 
 /** A body that starts with a mark follows a real label. */
 export function closesQuotation(body: string): boolean {
-  return !startsWithMark(body) && countQuotationMarks(body) > 0;
+  return !startsWithMark(body) && (countQuotationMarks(body) > 0 || CLOSING_SINGLE_QUOTE_PATTERN.test(body));
 }

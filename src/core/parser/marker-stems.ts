@@ -9,7 +9,7 @@ function joinStems(...rows: string[]): RegExp {
 
 /** The lowercase words for "media" and "file". */
 export const MEDIA_STEM_PATTERN = joinStems(
-  'm[eéií]{1,2}d[iy] multivid fayl file ficheiro fișier datotek мед[иі] файл фа[јй]л αρχεί πολυμέσ מדיה وسائط رسانه میڈیا',
+  'm[eéií]{1,2}d[iy] multivid fayl phương.tiện ficheiro fișier datotek мед[иі] файл фа[јй]л αρχεί πολυμέσ מדיה وسائط رسانه میڈیا',
   'मीडिया মিডিয ਮੀਡੀਆ ડિયા ડીયા மீடியா మీడియా ಮಾಧ್ಯಮ മീഡിയ สื่อ ມີເດຍ 媒[體体] 影音 미디어',
 );
 

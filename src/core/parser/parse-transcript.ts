@@ -66,7 +66,8 @@ export async function parseTranscript(
   const noticeLabel = getPlatform(firstRecord, isWebExport) === 'ios' ? readNoticeLabel(firstRecord) : null;
   const nameWithColon = [noticeLabel, readTemplateName(fileNames)].find((name) => name?.includes(': '));
   if (nameWithColon) await applyLabelWithColon(records, nameWithColon, signal);
-  const builder = createMessageBuilder({ findFile, hasDirectionMarks: transcript.hasDirectionMarks });
+  const isLeftToRight = noticeLabel !== null && firstRecord.body.startsWith('\u200e');
+  const builder = createMessageBuilder({ findFile, hasDirectionMarks: transcript.hasDirectionMarks, isLeftToRight });
   if (hasMessageText(preamble)) builder.addSystemLine(preamble, createTimeFormatter(firstSection.order)(firstRecord));
 
   let builtCount = 0;

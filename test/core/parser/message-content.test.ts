@@ -50,12 +50,15 @@ describe('Android', () => {
     ]);
   });
 
-  it.each(['<br>', '<très drôle>', 'Scores:\nToday\nTeam: A (2 goals)\nTeam: B (1 goal)', 'so <very tired>'])(
-    'keeps the typed text %j',
-    async (body) => {
-      expect(await parseAndroidBodies([body])).toMatchObject([{ kind: 'text', body, isEdited: false }]);
-    },
-  );
+  it.each([
+    '<br>',
+    '<insert media here>',
+    '<très drôle>',
+    'Scores:\nToday\nTeam: A (2 goals)\nTeam: B (1 goal)',
+    'so <very tired>',
+  ])('keeps the typed text %j', async (body) => {
+    expect(await parseAndroidBodies([body])).toMatchObject([{ kind: 'text', body, isEdited: false }]);
+  });
 
   it('reads a poll in a script without capitals', async () => {
     const [poll] = await parseAndroidBodies(['استطلاع:\nمتى؟\nخيار: ٥ مساءً (١٢ صوتًا)\nخيار: غدًا (٠ صوت)']);
@@ -105,6 +108,15 @@ describe('iPhone', () => {
     const chat = await parseIosRecords(['[15/03/2024, 09:00:00] Ana: \u200eEzt az üzenetet törölték.']);
 
     expect([chat.messages[0].kind, ...listSenders(chat)]).toEqual(['deleted', 'Ana']);
+  });
+
+  it.each(['\u200f50 درهم', '\u202bمرحبا\u202c'])('keeps the sender of %j in a left-to-right export', async (body) => {
+    const chat = await parseIosRecords([
+      '[15/03/2024, 09:00:00] Ana: \u200eMessages and calls are end-to-end encrypted.',
+      `[15/03/2024, 09:01:00] Ana: ${body}`,
+    ]);
+
+    expect(listSenders(chat)).toEqual([null, 'Ana']);
   });
 
   it('falls back on the word tables when the marks were removed', async () => {

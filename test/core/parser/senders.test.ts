@@ -5,6 +5,9 @@ const DIALOGUE = ['15/03/2024, 09:00 - Ana: hello', '15/03/2024, 09:01 - Bo: hi'
 it.each([
   ['Ana hat die Gruppe „Reise: Skye“ erstellt.', null],
   ['🗓 Отменено: Встреча', null],
+  ["Ana heeft de groep 'Reis: Rome' gemaakt", null],
+  ["Jan van 't Hof: say 'cheese'", "Jan van 't Hof"],
+  [':): hello', ':)'],
   ['Hozzáadtad őt: Ana.', null],
   ['Bo 6\'2": say "cheese"', 'Bo 6\'2"'],
   ['Bo "Ace" Lind: hello', 'Bo "Ace" Lind'],
