@@ -14,7 +14,7 @@ export interface DigitGroup extends TextRange {
 const INVISIBLE = '\\p{M}\\p{Cf}\\u3164\\uffa0';
 const SPACES = '\\p{Zs}\\t\\u2800';
 const HYPHENS = '\\p{Pd}\\u2212\\u2043\\u30fc\\uff70\\u0640';
-const DOTS = '.\\u00b7\\u066b\\u2024\\u30fb\\uff0e';
+const DOTS = '.\\u00b7\\u066b\\u2022\\u2024\\u2219\\u30fb\\uff0e';
 const BRACKETS = '()\\[\\]\\uff08\\uff09';
 const SLASHES_AND_PLUS = '/\\\\\\uff0f+\\uff0b';
 const FORMATTING_MARKERS = '*_~`';

@@ -6,9 +6,10 @@ const MAX_YEAR = 2699;
 const DATE_GROUP_COUNT = 3;
 const DATE_SEPARATORS = ['/', '.', '-'];
 
-const ANDROID_FILE_NAME = '(?:IMG|VID|PTT|AUD|STK|DOC)-\\d{8}-WA\\d{4}';
+/** Ends before the counter, whose digits can start a phone number. */
+const ANDROID_FILE_NAME = '(?:IMG|VID|PTT|AUD|STK|DOC|GIF|PTV)-\\d{8}(?=-WA\\d{4})';
 const IOS_FILE_NAME = '(?:00\\d{6}-)?(?:PHOTO|VIDEO|AUDIO|STICKER|GIF)-\\d{4}(?:-\\d\\d){2}-[0-2]\\d(?:-[0-5]\\d){2}';
-const GENERATED_FILE_NAME_PATTERN = new RegExp(`\\b(?:${ANDROID_FILE_NAME}|${IOS_FILE_NAME})(?=\\.[A-Za-z3]|$)`, 'g');
+const GENERATED_FILE_NAME_PATTERN = new RegExp(`\\b(?:${ANDROID_FILE_NAME}|${IOS_FILE_NAME})(?![-.]?\\d\\d|\\d)`, 'g');
 const FILE_NAME_DATE_PATTERN = /[A-Z]-(\d{4})-?(\d\d)-?(\d\d)/;
 
 function isValidDate(year: string, month: string, day: string): boolean {

@@ -1,5 +1,6 @@
 import type { Participant } from '../../../chat/model';
 import { createOverlapTest, type TextRange } from '../text-edits';
+import { trimAdjacentDigits } from './adjacent-digits';
 import {
   countDigits,
   findDigitRuns,
@@ -13,6 +14,7 @@ import {
 import { blankGeneratedFileNames, splitAtDates } from './exempt-dates';
 import { decodePercentEncoding } from './percent-encoding';
 import type { SenderNumber, SenderNumberIndex } from './sender-numbers';
+import { replaceThousandsSeparators } from './thousands-separators';
 
 /** The 15 digits of E.164, an international prefix and a trunk prefix. */
 const MAX_SENDER_DIGIT_COUNT = 18;
@@ -21,7 +23,7 @@ const MAX_SENDER_DIGIT_COUNT = 18;
 const NUMBER_BOUNDARY_PATTERN = /\+|[^\s()]\s/;
 
 const DIGIT_PATTERN = /\p{Nd}/u;
-const LIST_SEPARATOR_PATTERN = /[,:;|\n\u060c\u2022\u3001\uff0c]/g;
+const LIST_SEPARATOR_PATTERN = /[,:;|\n\u060c\u3001\uff0c]/g;
 
 export interface PhoneNumber extends TextRange {
   /** ASCII only. Each spelling of a sender's number, and each number that contains it, has that sender's digits. */
@@ -69,6 +71,12 @@ function splitAtSenderNumbers(run: DigitGroup[], senderNumbers: SenderNumberInde
   return [...sequences, { groups: run.slice(sequenceStartIndex) }];
 }
 
+/** A group that is long enough to be a number by itself has a boundary on each side. */
+function isNumberBoundary(previousGroup: DigitGroup | undefined, group: DigitGroup): boolean {
+  const longerGroupLength = Math.max(previousGroup?.digits.length ?? 0, group.digits.length);
+  return longerGroupLength >= MIN_DIGIT_COUNT || NUMBER_BOUNDARY_PATTERN.test(group.separator);
+}
+
 /** Splits a list such as `07700 900123 / 07700 900456`. Every part keeps at least `MIN_DIGIT_COUNT` digits. */
 function splitIntoNumbers(groups: readonly DigitGroup[]): DigitGroup[][] {
   let remainingDigitCount = countDigits(groups);
@@ -77,8 +85,7 @@ function splitIntoNumbers(groups: readonly DigitGroup[]): DigitGroup[][] {
   const numbers = [number];
   let digitCount = 0;
   for (const group of groups) {
-    const isBoundary = group.digits.length >= MIN_DIGIT_COUNT || NUMBER_BOUNDARY_PATTERN.test(group.separator);
-    if (isBoundary && Math.min(digitCount, remainingDigitCount) >= MIN_DIGIT_COUNT) {
+    if (isNumberBoundary(number.at(-1), group) && Math.min(digitCount, remainingDigitCount) >= MIN_DIGIT_COUNT) {
       number = [];
       numbers.push(number);
       digitCount = 0;
@@ -104,7 +111,9 @@ function findLiteralNumbers(text: string, senderNumbers: SenderNumberIndex): Pho
     .flatMap(({ groups, senderNumber }) =>
       senderNumber
         ? [{ ...getNumberRange(text, groups), ...senderNumber }]
-        : splitAtDates(groups).flatMap(splitIntoNumbers).map(toUnattributedNumber),
+        : splitAtDates(groups)
+            .flatMap((sequence) => splitIntoNumbers(trimAdjacentDigits(text, sequence)))
+            .map(toUnattributedNumber),
     );
 }
 
@@ -132,5 +141,9 @@ function findInterruptedSenderNumbers(text: string, senderNumbers: SenderNumberI
  */
 export function findPhoneNumbers(text: string, senderNumbers: SenderNumberIndex): PhoneNumber[] {
   if (!DIGIT_PATTERN.test(text)) return [];
-  return [...findInterruptedSenderNumbers(text, senderNumbers), ...findEncodedOrLiteralNumbers(text, senderNumbers)];
+  const spacedText = replaceThousandsSeparators(text);
+  return [
+    ...findInterruptedSenderNumbers(spacedText, senderNumbers),
+    ...findEncodedOrLiteralNumbers(spacedText, senderNumbers),
+  ];
 }

@@ -26,6 +26,11 @@ describe('spellings', () => {
     ['a last group in parentheses', '07700 (900123)', '07700900123'],
     ['an optional trunk prefix', '+44 (0)7700 900123', '447700900123'],
     ['dots', '06.12.34.56.78', '0612345678'],
+    ['bullets', '202•555•0143', '2025550143'],
+    ['apostrophes', "079'123’45'67", '0791234567'],
+    ['commas after a leading zero', '06,12,34,56,78', '0612345678'],
+    ['commas after a plus sign', '+44 7700,900456', '447700900456'],
+    ['Arabic commas', '٠٥٠،١٢٣،٤٥٦٧', '0501234567'],
     ['slashes', '030 / 123 456', '030123456'],
     ['non-breaking spaces and hyphens', '+1\u00a0202\u202f555\u20110143', '12025550143'],
     ['dashes and a minus sign', '202\u2013555\u221201\u201443', '2025550143'],
@@ -59,12 +64,43 @@ describe('spellings', () => {
     ['07700900123 07700900456', '# #'],
     ['+44 7700 900123 +44 7700 900456', '# #'],
     ['07700 900123 - 45', '#'],
+    ['44712093 07700 900456', '# #'],
   ])('marks %j as %j', (text, expectedText) => {
     expect(markNumbers(text)).toBe(expectedText);
   });
 
   it.each(['123456', '123 456', '14:05:33 to 16:10:59', '1,250,000', '1234 and 5678', '1234\n5678', '50% of 12345'])(
     'finds nothing in %j',
+    (text) => {
+      expect(findNumbers(text)).toEqual([]);
+    },
+  );
+});
+
+describe('digits beside a number', () => {
+  it.each([
+    ['07700 900456 14:05', '# 14:05'],
+    ['09:00-17:00 07700 900456 5pm', '09:00-17:00 # 5pm'],
+    ['Flat 12. 07700 900456', 'Flat 12. #'],
+    ['44712093. 3 photos follow', '#. 3 photos follow'],
+    ['44712093 (2 photos)', '# (2 photos)'],
+  ])('stay readable in %j', (text, expectedText) => {
+    expect(markNumbers(text)).toBe(expectedText);
+  });
+
+  it.each([
+    ['06. 12. 34. 56. 78', '#'],
+    ['02. 1234567', '#'],
+    ['55501. 43', '#'],
+    ['555 01 43: call me', '#: call me'],
+    ['555 01 43:15', '#:15'],
+    ['030 123456 12 am Montag', '# am Montag'],
+  ])('stay part of the number in %j', (text, expectedText) => {
+    expect(markNumbers(text)).toBe(expectedText);
+  });
+
+  it.each(['15/03/24 14:05', '12 000,50', '+12,500.00', '10:05,10:35,11:05', "1'250'000"])(
+    'are no number in %j',
     (text) => {
       expect(findNumbers(text)).toEqual([]);
     },
@@ -88,6 +124,9 @@ describe('dates', () => {
     'https://example.com/2024/03/15/story',
     'IMG-20240315-WA0001.jpg',
     'PTT-20240315-WA0012.opus',
+    'PTV-20240315-WA0012.mp4',
+    'DOC-20240315-WA0001.',
+    'IMG-20240315-WA0001 (1).jpg',
     '00000012-PHOTO-2024-03-15-14-05-33.jpg',
   ])('exempts %j', (text) => {
     expect(findNumbers(text)).toEqual([]);
@@ -105,7 +144,7 @@ describe('dates', () => {
     ['+49 30.12.2024', '#'],
     ['+12-03-2024', '#'],
     ['IMG-20241315-WA0001.jpg', 'IMG-#-WA0001.jpg'],
-    ['IMG-20240315-WA07700900123.jpg', 'IMG-#-WA#.jpg'],
+    ['IMG-20240315-WA07700900123.jpg', 'IMG-20240315-WA#.jpg'],
     ['Scan-20240315.pdf', 'Scan-#.pdf'],
   ])('does not exempt %j', (text, expectedText) => {
     expect(markNumbers(text)).toBe(expectedText);
