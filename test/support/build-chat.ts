@@ -23,6 +23,7 @@ export function buildMessage(overrides: Partial<Message> = {}): Message {
     index,
     sentAt: getDefaultSentAt(index),
     senderId: kind === 'system' ? null : 'Ana',
+    actorName: null,
     kind,
     body: kind === 'media' || kind === 'deleted' ? '' : `Message ${index}`,
     isForwarded: false,

@@ -59,6 +59,8 @@ export interface Message {
   sentAt: WallClockTime;
   /** Null for a system line. */
   senderId: string | null;
+  /** The label that an iPhone puts on a system line: the person who acted or called, or the chat's name. */
+  actorName: string | null;
   kind: MessageKind;
   /**
    * The text, caption or poll question as typed, with formatting markers and mention isolates. `getFormattedText`

@@ -21,6 +21,7 @@ function createMessage(index: number, sentAt: WallClockTime, body: string): Mess
     index,
     sentAt,
     senderId: null,
+    actorName: null,
     kind: 'text',
     body: body.trimEnd(),
     isForwarded: false,
@@ -85,7 +86,10 @@ export function createMessageBuilder(options: ContentOptions): MessageBuilder {
       const message = createMessage(messages.length, formatTime(record), body);
       messages.push(message);
       classifyMessage(message, record.header);
-      if (message.kind === 'system') return;
+      if (message.kind === 'system') {
+        message.actorName = label.displayName;
+        return;
+      }
       const participant = (label.participant ??= getParticipant(label.displayName));
       participant.messageCount++;
       message.senderId = participant.id;

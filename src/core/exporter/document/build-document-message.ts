@@ -1,3 +1,4 @@
+import { prependCallerName } from '../../chat/call-notice';
 import { getFormattedText, parseFormattedText } from '../../chat/formatted-text';
 import type { FormattedText, Media, Message, MessageKind, Quote } from '../../chat/model';
 import { getTextDirection } from '../../chat/text-direction';
@@ -6,15 +7,17 @@ import type { DocumentContext } from './document-context';
 import type { DocumentAttachment, DocumentMessage, DocumentQuote } from './model';
 
 /** A quoted message that is not in the export has no known date, and only a name for its sender. */
-function isQuoteIncluded(target: Message | undefined, { options, excludedIds, isSelected }: DocumentContext): boolean {
-  if (target) return isSelected(target);
-  return options.from === null && options.to === null && excludedIds.size === 0;
+function isUnresolvedQuoteIncluded({ senderName }: Quote, { chat, options, excludedIds }: DocumentContext): boolean {
+  if (options.from !== null || options.to !== null) return false;
+  if (excludedIds.size === 0) return true;
+  return chat.participants.some(({ id, displayName }) => displayName === senderName && !excludedIds.has(id));
 }
 
 function buildQuote(quote: Quote, replyToIndex: number | null, context: DocumentContext): DocumentQuote {
-  const { chat, participantIndex, rewriter, getLabel } = context;
+  const { chat, participantIndex, rewriter, getLabel, isSelected } = context;
   const target = replyToIndex === null ? undefined : chat.messages[replyToIndex];
-  if (!isQuoteIncluded(target, context)) return { status: 'excluded' };
+  const isIncluded = target ? isSelected(target) : isUnresolvedQuoteIncluded(quote, context);
+  if (!isIncluded) return { status: 'excluded' };
 
   const participant = participantIndex.findByLabel(quote.senderName);
   return {
@@ -54,7 +57,7 @@ export function buildDocumentMessage(message: Message, context: DocumentContext)
     sentAt: message.sentAt,
     sender,
     kind,
-    content: rewriteContent(content, kind, context),
+    content: rewriteContent(prependCallerName(message, content), kind, context),
     // Taken before rewriting, so that a leading "Participant 1" does not reverse an Arabic message.
     direction: getTextDirection(content.text),
     isForwarded: message.isForwarded,

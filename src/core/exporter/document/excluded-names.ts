@@ -8,6 +8,15 @@ import { editText } from './text-edits';
 
 const GIVEN_NAME_PATTERN = /^\p{L}{3,}(?= )/u;
 
+const WORD_SEPARATORS = [' ', '_', '-', '.', ''];
+
+/** `Bram Tolley` is also `bram_tolley` or `BRAM-TOLLEY` in a file name. One word, such as `Will`, keeps its case. */
+function listSpellings(name: string): string[] {
+  if (!name.includes(' ')) return [name];
+  const spellings = WORD_SEPARATORS.map((separator) => name.replaceAll(' ', separator));
+  return spellings.flatMap((spelling) => [spelling, spelling.toLowerCase(), spelling.toUpperCase()]);
+}
+
 /** Maps each name to whether it is an excluded participant's. An included participant's full name stays readable. */
 function classifyNames(participants: readonly Participant[], { preferences, excludedIds }: LabelSettings) {
   const isExcludedByName = new Map<string, boolean>();
@@ -16,7 +25,9 @@ function classifyNames(participants: readonly Participant[], { preferences, excl
     for (const name of [participant.displayName, getParticipantName(preferences, participant)].map(getBareName)) {
       const givenName = GIVEN_NAME_PATTERN.exec(name)?.[0];
       if (isExcluded && givenName && !isExcludedByName.has(givenName)) isExcludedByName.set(givenName, true);
-      if (!isExcluded || !isExcludedByName.has(name)) isExcludedByName.set(name, isExcluded);
+      for (const spelling of listSpellings(name)) {
+        if (!isExcluded || !isExcludedByName.has(spelling)) isExcludedByName.set(spelling, isExcluded);
+      }
     }
   }
   return isExcludedByName;

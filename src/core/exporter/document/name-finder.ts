@@ -7,11 +7,17 @@ export interface NameMatch<Value> extends TextRange {
 /** Only scripts with letter case are certain to put spaces around a name. */
 const WORD_CHARACTER_PATTERN = /[\p{Lu}\p{Ll}\p{Nd}]/u;
 const NON_BREAKING_SPACE_PATTERN = /[\u00a0\u202f]/g;
+const NAME_CONTINUATION_PATTERN = /^ \p{Lu}/u;
 const KEY_LENGTH = 2;
 
 /** Keeps the length of `text`. */
 export function normalizeSpaces(text: string): string {
   return text.replace(NON_BREAKING_SPACE_PATTERN, ' ');
+}
+
+/** A capitalised word after a name that ends at `end` shows that the name is longer, and so belongs to someone else. */
+export function continuesName(text: string, end: number): boolean {
+  return NAME_CONTINUATION_PATTERN.test(text.slice(end, end + 2));
 }
 
 function isInsideWord(text: string, offset: number): boolean {

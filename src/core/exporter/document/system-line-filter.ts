@@ -1,5 +1,6 @@
 import { getFormattedText } from '../../chat/formatted-text';
 import type { Chat, Message } from '../../chat/model';
+import { continuesName } from './name-finder';
 import { createParticipantIndex, type ParticipantIndex } from './participant-index';
 import { findPhoneNumbers } from './phone-numbers/find-phone-numbers';
 
@@ -9,7 +10,10 @@ import { findPhoneNumbers } from './phone-numbers/find-phone-numbers';
  */
 const QUOTED_TEXT_PATTERN = /["“”„«»‹›「」『』״：\n]|:\s|(?<!\p{L})['‘‚]/u;
 
-/** The ids of the participants that a system line names, or null when it can stem from anyone. */
+/** With a second quotation, as in `from "Old" to "New"`, one of the two can be someone else's text. */
+const SINGLE_QUOTATION_PATTERN = /^([^"“”„«»「」]+)["“„«「][^"“”„«»「」]*["“”»「」]([^"“”„«»「」]*)$/;
+
+/** The ids of the participants in a system line's text and label, or null when it can stem from anyone. */
 type NamedParticipantIds = string[] | null;
 
 interface ChatCache {
@@ -28,15 +32,27 @@ function getChatCache(chat: Chat): ChatCache {
   return cache;
 }
 
-function listNamedParticipantIds(text: string, participantIndex: ParticipantIndex): NamedParticipantIds {
-  if (QUOTED_TEXT_PATTERN.test(text)) return null;
+/** True for `Ana created group "Trip"`: the line starts with the participant who wrote its only quotation. */
+function isQuotationAttributed(text: string, participantIndex: ParticipantIndex): boolean {
+  const [, textBefore, textAfter = ''] = SINGLE_QUOTATION_PATTERN.exec(text) ?? [];
+  if (textBefore === undefined || QUOTED_TEXT_PATTERN.test(textBefore + textAfter)) return false;
+  const { findNames, senderNumbers } = participantIndex;
+  return [...findNames(textBefore), ...findPhoneNumbers(textBefore, senderNumbers)].some(
+    ({ start, end }) => start === 0 && !continuesName(textBefore, end),
+  );
+}
+
+function listNamedParticipantIds(message: Message, participantIndex: ParticipantIndex): NamedParticipantIds {
+  const { text } = getFormattedText(message);
+  if (QUOTED_TEXT_PATTERN.test(text) && !isQuotationAttributed(text, participantIndex)) return null;
   const ids = participantIndex.findNames(text).map(({ value }) => value.id);
   for (const { participant } of findPhoneNumbers(text, participantIndex.senderNumbers)) {
     // An unknown number can belong to a participant who is listed by name.
     if (!participant) return null;
     ids.push(participant.id);
   }
-  return ids;
+  const actor = message.actorName === null ? undefined : participantIndex.findByLabel(message.actorName);
+  return actor ? [...ids, actor.id] : ids;
 }
 
 /** Returns a test that is true for a system line that reveals nothing about anyone in `excludedIds`. */
@@ -46,7 +62,7 @@ export function createSystemLineFilter(chat: Chat, excludedIds: ReadonlySet<stri
   return (message) => {
     let namedIds = namedIdsByMessage.get(message);
     if (namedIds === undefined) {
-      namedIds = listNamedParticipantIds(getFormattedText(message).text, participantIndex);
+      namedIds = listNamedParticipantIds(message, participantIndex);
       namedIdsByMessage.set(message, namedIds);
     }
     return namedIds !== null && !namedIds.some((id) => excludedIds.has(id));

@@ -1,5 +1,6 @@
 import type { FormattedText, Participant } from '../../chat/model';
 import type { ExportOptions } from '../export-options';
+import { continuesName } from './name-finder';
 import type { ParticipantIndex } from './participant-index';
 import { HIDDEN_TEXT, hideNumbersInName } from './participant-labels';
 import { findPhoneNumbers, type PhoneNumber } from './phone-numbers/find-phone-numbers';
@@ -7,9 +8,6 @@ import { createContainmentTest, editFormattedText, editText, type TextEdit, type
 
 /** An iPhone export puts this counter before the name of each attachment. No phone number has its form. */
 const ATTACHMENT_COUNTER_PATTERN = /^000\d{5}-/;
-
-/** A capitalised word after a name shows that the name is longer, and so belongs to someone else. */
-const NAME_CONTINUATION_PATTERN = /^ \p{Lu}/u;
 
 /** Receives each number that an exemption can leave visible, whether or not it has one. */
 export type NumberListener = (number: PhoneNumber, text: string) => void;
@@ -43,9 +41,7 @@ function findMentions({ text, spans }: FormattedText, participantIndex: Particip
 }
 
 function findSystemLineReferences(text: string, participantIndex: ParticipantIndex): Reference[] {
-  const names = participantIndex
-    .findNames(text)
-    .filter(({ end }) => !NAME_CONTINUATION_PATTERN.test(text.slice(end, end + 2)));
+  const names = participantIndex.findNames(text).filter(({ end }) => !continuesName(text, end));
   const numbers = findPhoneNumbers(text, participantIndex.senderNumbers).flatMap(({ start, end, participant }) =>
     participant ? [{ start, end, value: participant }] : [],
   );

@@ -98,11 +98,20 @@ describe('quotes', () => {
     },
   );
 
-  it('keeps an unresolved quote when nothing is filtered', async () => {
-    expect(await getQuote(buildReplyChat(null))).toMatchObject({ text: 'The east gate', targetNumber: null });
+  it.each([{}, { participantIds: ['Ana', 'Bram'] }])('keeps an unresolved quote under %j', async (options) => {
+    expect(await getQuote(buildReplyChat(null), options)).toMatchObject({
+      text: 'The east gate',
+      targetNumber: null,
+    });
   });
 
-  it.each([{ participantIds: ['Ana', 'Bram'] }, { from: '2024-03-01' }, { to: '2024-03-31' }])(
+  it('drops an unresolved quote of an unknown sender when anyone is excluded', async () => {
+    const chat = buildChat([{ senderId: 'Bram' }, { quote: { senderName: '~ B', text: 'The east gate' } }]);
+
+    expect(await getQuote(chat, { participantIds: ['Ana'] })).toEqual({ status: 'excluded' });
+  });
+
+  it.each([{ participantIds: ['Ana', 'Cyra'] }, { from: '2024-03-01' }, { to: '2024-03-31' }])(
     'drops an unresolved quote under %j',
     async (options) => {
       expect(await getQuote(buildReplyChat(null), options)).toEqual({ status: 'excluded' });

@@ -116,6 +116,16 @@ it('lists the attachments of the included messages in file order', async () => {
   ]);
 });
 
+it.each(['bram_tolley.pdf', 'BRAM-TOLLEY.pdf', 'BramTolley.pdf'])(
+  "hides an excluded person's name in %j",
+  async (fileName) => {
+    const chat = buildChat([{ media: buildMedia('document', fileName) }, { senderId: 'Bram Tolley' }]);
+    const { recordDetails } = await buildDocument(chat, { ...RECORD, participantIds: ['Ana'] });
+
+    expect(recordDetails?.attachments).toMatchObject([{ name: '•••.pdf' }]);
+  },
+);
+
 describe('the SHA-256', () => {
   const services = createTemporaryServices();
   afterAll(() => services.dispose());

@@ -51,6 +51,8 @@ describe('people and system lines', () => {
     "Ana changed this group's icon",
     'Bram Tolley Jr joined',
     'Ana added +44 7700 900456',
+    'Ana created group "Trip: Rome"',
+    '+44 7700 900456 hat die Gruppe „Reise“ erstellt.',
   ])('keeps %j when other people are excluded', (body) => {
     expect(isSystemLineSelected(body, ANA_AND_JUNIOR)).toBe(true);
   });
@@ -67,6 +69,9 @@ describe('people and system lines', () => {
     'Ana changed the group name from "Old" to "New"',
     "Ana heeft de groep 'Geheim' gemaakt",
     '🗓 Отменено: встреча',
+    'Ana Lopes created group "Secret"',
+    'Ana created group "Party for Bram Tolley"',
+    'You added Ana to "Secret"',
   ])('leaves out %j, which can stem from an excluded person', (body) => {
     expect(isSystemLineSelected(body, ANA_AND_JUNIOR)).toBe(false);
   });
