@@ -1,5 +1,5 @@
-// Lets `require` load TypeScript, for the CLI, the scripts and the Metro middleware. It needs no WebAssembly, so
-// --jitless works. esbuild starts only for a file that is not cached, because start-up dominates a short CLI run.
+// Lets `require` load TypeScript, for the scripts, the benchmarks and the Metro middleware. It needs no WebAssembly, so
+// --jitless works. esbuild starts only for a file that is not cached, because start-up dominates a short run.
 const { createHash } = require('node:crypto');
 const { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } = require('node:fs');
 const path = require('node:path');

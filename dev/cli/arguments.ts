@@ -1,3 +1,4 @@
+import { constants } from 'node:os';
 import path from 'node:path';
 import { parseArgs, type ParseArgsConfig } from 'node:util';
 
@@ -26,6 +27,13 @@ export function parseChoice<Choice extends string>(
 /** `npm run` changes to the package root and keeps the caller's directory in `INIT_CWD`. */
 export function resolveUserPath(userPath: string): string {
   return path.resolve(process.env.INIT_CWD ?? '.', userPath);
+}
+
+/** A signal's default action ends the process without the `exit` event that deletes the temporary files. */
+export function exitOnSignals(): void {
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
+    process.once(signal, () => process.exit(128 + constants.signals[signal]));
+  }
 }
 
 /** Runs a command. A `UsageError` prints its message and `usage`, and sets the exit code 1. */

@@ -1,11 +1,11 @@
 import { mkdtempSync } from 'node:fs';
-import { constants, tmpdir } from 'node:os';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { AppError, type ErrorCode } from '../../src/core/errors/app-error';
 import { ERROR_TEXTS } from '../../src/core/errors/error-texts';
 import { createNodeServices } from '../node/create-node-services';
-import { runCommand } from './arguments';
+import { exitOnSignals, runCommand } from './arguments';
 import { convertChat } from './convert-chat';
 import { CONVERT_USAGE, parseConvertRequest } from './convert-request';
 import { deleteOnExit } from './output-file';
@@ -16,13 +16,6 @@ const CODES_WITH_DETAILS: readonly ErrorCode[] = ['sourceUnreadable', 'printFail
 function printRefusal({ code, message }: AppError): void {
   console.error(`${ERROR_TEXTS[code].title}\n${ERROR_TEXTS[code].advice}`);
   if (CODES_WITH_DETAILS.includes(code)) console.error(message);
-}
-
-/** A signal's default action ends the process without the `exit` event that deletes the temporary files. */
-function exitOnSignals(): void {
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
-    process.once(signal, () => process.exit(128 + constants.signals[signal]));
-  }
 }
 
 async function runConvert(args: string[]): Promise<void> {

@@ -20,11 +20,9 @@ export async function exportSample(sampleOptions: Partial<SampleOptions>, format
       '--output',
       outputPath,
     ];
-    await promisify(execFile)(
-      process.execPath,
-      ['--require', './dev/load-typescript.js', 'dev/cli/convert.ts', ...convertArguments],
-      { cwd: path.join(__dirname, '../..') },
-    );
+    await promisify(execFile)(process.execPath, ['dev/cli/start-convert.js', ...convertArguments], {
+      cwd: path.join(__dirname, '../..'),
+    });
     return await readFile(outputPath);
   } finally {
     await rm(directory, { recursive: true, force: true });

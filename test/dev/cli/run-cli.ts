@@ -7,7 +7,12 @@ import { text } from 'node:stream/consumers';
 
 const REPOSITORY_DIRECTORY = path.join(__dirname, '../../..');
 
-type Script = 'convert' | 'sample';
+const SCRIPT_ARGUMENTS = {
+  convert: ['dev/cli/start-convert.js'],
+  sample: ['--require', './dev/load-typescript.js', 'dev/cli/sample.ts'],
+};
+
+type Script = keyof typeof SCRIPT_ARGUMENTS;
 
 /** Returns a directory to call the CLI from. Its subdirectory `tmp` is the CLI's temporary directory. */
 export function createCallerDirectory(): string {
@@ -18,7 +23,7 @@ export function createCallerDirectory(): string {
 
 /** Starts the process as `npm run` does from `directory`. */
 export function startCli(script: Script, directory: string, args: string[], env = {}): ChildProcessWithoutNullStreams {
-  return spawn(process.execPath, ['--require', './dev/load-typescript.js', `dev/cli/${script}.ts`, ...args], {
+  return spawn(process.execPath, [...SCRIPT_ARGUMENTS[script], ...args], {
     cwd: REPOSITORY_DIRECTORY,
     env: { ...process.env, INIT_CWD: directory, TMPDIR: path.join(directory, 'tmp'), ...env },
   });
