@@ -20,13 +20,8 @@ async function startsWithHeaders({ files, contentDirectory, signal }: Transcript
   for (const size of PROBE_SIZES_BYTES) {
     const bytes = await files.readRange(`${contentDirectory}/${entry.relativePath}`, 0, size);
     await yieldToUi(signal);
-    if (
-      new TextDecoder()
-        .decode(bytes)
-        .split(/[\r\n]/)
-        .some(matchHeader)
-    )
-      return true;
+    const lines = new TextDecoder().decode(bytes).split(/[\r\n]/);
+    if (lines.some(matchHeader)) return true;
   }
   return false;
 }

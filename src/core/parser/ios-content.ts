@@ -20,6 +20,11 @@ import { memoize } from './memoize';
 import { readPoll } from './polls';
 
 const LOCATION_PATTERN = /https?:\/\/(?:maps\.google\.com|maps\.apple\.com|foursquare\.com)\//;
+/** `EVENT: title`, or a poll that `readPoll` does not accept. */
+const KEYWORD_PATTERN = /^[\u200e\u200f]\p{Lu}{2,24}\s?:\s/u;
+const RIGHT_TO_LEFT_START_PATTERN = /^[\u200f\u202b]/;
+/** A notice about disappearing messages has the same words as a deleted marker, but a mark before each sentence. */
+const DELETED_MARKER_FORM_PATTERN = /^[\u200e\u200f\u202b]+[^\u200e\u200f\n]{1,100}$/;
 const MARK_CODES = new Set([0x200e, 0x200f, 0x202b]);
 const MAX_PLACEHOLDER_LENGTH = 40;
 const MIN_ENCRYPTION_NOTICE_LENGTH = 50;
@@ -29,10 +34,11 @@ function readMarkedContent(body: string, isMediaRecord: boolean): MessageContent
   if (!isMediaRecord && !startsWithMark(body)) return null;
   const content = readPoll(body) ?? readDeleted(body);
   if (content) return content;
+  if (!isMediaRecord && KEYWORD_PATTERN.test(body)) return null;
   if (LOCATION_PATTERN.test(body.slice(findLastMarkIndex(body) + 1))) return null;
   const placeholder = isMediaRecord ? readIosPlaceholder(body) : null;
   if (placeholder || !startsWithMark(body)) return placeholder;
-  const isDeleted = body.length <= MAX_PLACEHOLDER_LENGTH && describesDeletedMessage(body);
+  const isDeleted = DELETED_MARKER_FORM_PATTERN.test(body) && describesDeletedMessage(body);
   return isDeleted ? { kind: 'deleted' } : { kind: 'system' };
 }
 
@@ -60,14 +66,18 @@ function readSuffixes(message: Message, isMediaRecord: boolean, context: Content
   return readSuffixes(message, isMediaRecord, context);
 }
 
+/** The messenger never edits its own lines, and a left-to-right interface starts none with a right-to-left mark. */
+function isTyped({ isEdited, body }: Message, { isLeftToRight }: ContentOptions): boolean {
+  return isEdited || (isLeftToRight && RIGHT_TO_LEFT_START_PATTERN.test(body));
+}
+
 function classifyMarkedMessage(message: Message, isMediaRecord: boolean, context: ContentOptions): void {
   if (isMediaRecord) message.body = moveMarkerToEnd(message.body);
   const content =
     readSuffixes(message, isMediaRecord, context) ??
     (context.hasDirectionMarks ? readMarkedContent(message.body, isMediaRecord) : readUnmarkedContent(message));
-  // The messenger never edits its own lines, so an edited body was typed even when it starts with a mark.
-  const isTyped = message.isEdited || (context.isLeftToRight && /^[\u200f\u202b]/.test(message.body));
-  if (content && !(content.kind === 'system' && isTyped)) Object.assign(message, content);
+  const isMessengerText = content?.kind === 'system' || content?.kind === 'deleted';
+  if (content && !(isMessengerText && isTyped(message, context))) Object.assign(message, content);
 }
 
 /** Returns the type of a body that is only a mark and a placeholder. */
@@ -78,13 +88,13 @@ function readPlaceholderType(body: string): MediaType | null {
 
 export function createIosClassifier(options: ContentOptions): MessageClassifier {
   const { hasDirectionMarks } = options;
-  const getPlaceholderType = memoize(readPlaceholderType);
+  const getCachedPlaceholderType = memoize(readPlaceholderType);
   return (message, { isMarked }) => {
     const { body } = message;
     // This test spares ordinary text the work of classification.
     const isOrdinaryText = hasDirectionMarks && !isMarked && !body.endsWith('>') && !MARK_CODES.has(body.charCodeAt(0));
     if (isOrdinaryText) return;
-    const type = isMarked && body.length <= MAX_PLACEHOLDER_LENGTH ? getPlaceholderType(body) : null;
+    const type = isMarked && body.length <= MAX_PLACEHOLDER_LENGTH ? getCachedPlaceholderType(body) : null;
     if (type) Object.assign(message, createOmittedMedia(type, ''));
     else classifyMarkedMessage(message, isMarked, options);
   };

@@ -1,5 +1,6 @@
 import type { Participant } from '../chat/model';
 import { startsWithMark, stripMarks } from './direction-marks';
+import { NOTICE_LABEL_PATTERN } from './marker-stems';
 
 /** The name between a header and a body. Records with the same label text share one object. */
 export interface Label {
@@ -15,12 +16,12 @@ export interface Label {
 const MAX_LABEL_LENGTH = 256;
 const QUOTATION_MARK_PATTERN = /["“”„«»「」]/g;
 
-/** An apostrophe that opens a quotation, unlike the one in the Dutch name `van 't Hof`. */
-const OPEN_SINGLE_QUOTE_PATTERN = /\s['‘‚](?![st][ -])[^'‘’]+$/;
+/** An apostrophe that opens a quotation, unlike the ones in `van 't Hof` and `Jake '23`. */
+const OPEN_SINGLE_QUOTE_PATTERN = /\s['‘‚](?![st][ -]|\d\d$)[^'‘’]+$/;
 const CLOSING_SINGLE_QUOTE_PATTERN = /\S['‘’](?:[\s.]|$)/;
 
-/** Android notices whose wording has a colon: event changes, and additions and removals in Hungarian and Polish. */
-const NOTICE_LABEL_PATTERN = /^🗓\uFE0F? \S|(?:Hozzáadtad?|hozzáadta|[Ee]ltávolítottad?) őt$|^(?:Doda|Usun[ąę])ł[ae]ś$/;
+/** A Hebrew abbreviation, such as the title `ד"ר`, has a quotation mark before its last letter. */
+const HEBREW_ABBREVIATION_PATTERN = /[א-ת]["”][א-ת](?![א-ת])/g;
 
 /** Returns the start of `content` up to the colon that ends a label and the space after it, or an empty string. */
 export function findLabelText(content: string): string {
@@ -43,7 +44,7 @@ export function toDisplayName(name: string): string {
 }
 
 function countQuotationMarks(text: string): number {
-  return text.match(QUOTATION_MARK_PATTERN)?.length ?? 0;
+  return text.replace(HEBREW_ABBREVIATION_PATTERN, '').match(QUOTATION_MARK_PATTERN)?.length ?? 0;
 }
 
 /** Returns null when `text` is empty or is the start of a system line. */
@@ -56,7 +57,8 @@ export function parseLabel(text: string): Label | null {
   return { text, displayName, hasUnclosedQuotation, participant: null };
 }
 
-/** A body that starts with a mark follows a real label. */
-export function closesQuotation(body: string): boolean {
-  return !startsWithMark(body) && (countQuotationMarks(body) > 0 || CLOSING_SINGLE_QUOTE_PATTERN.test(body));
+/** True when the colon of `label` lies inside a quotation. An earlier message or a marked `body` proves a real label. */
+export function isQuotedColon(label: Label, body: string): boolean {
+  if (!label.hasUnclosedQuotation || label.participant || startsWithMark(body)) return false;
+  return countQuotationMarks(body) > 0 || CLOSING_SINGLE_QUOTE_PATTERN.test(body);
 }

@@ -9,17 +9,17 @@ function joinStems(...rows: string[]): RegExp {
 
 /** The lowercase words for "media" and "file". */
 export const MEDIA_STEM_PATTERN = joinStems(
-  'm[eéií]{1,2}d[iy] multivid fayl phương.tiện ficheiro fișier datotek мед[иі] файл фа[јй]л αρχεί πολυμέσ מדיה وسائط رسانه میڈیا',
+  'm[eéèií]{1,2}d[iy] multivid fayl phương.tiện ficheiro fișier datotek мед[иі] файл фа[јй]л αρχεί πολυμέσ מדיה وسائط رسانه میڈیا',
   'मीडिया মিডিয ਮੀਡੀਆ ડિયા ડીયા மீடியா మీడియా ಮಾಧ್ಯಮ മീഡിയ สื่อ ມີເດຍ 媒[體体] 影音 미디어',
 );
 
 const MESSAGE_STEM_PATTERN = joinStems(
   'mes[sae] mensa missatge nachricht bericht besked melding meddelande viest zpráv správ wiadomo üzenet poruk sporočil',
-  'pesan nhắn сообщен повідомл съобщен порук μήνυμα הודע رسال پیام میسج मैसेज मेसेज মেসেজ ข้อความ メッセージ 메시지 消息 訊息',
+  'pesan mesej nhắn મેસેજ сообщен повідомл съобщен порук μήνυμα הודע رسال پیام میسج मैसेज मेसेज মেসেজ ข้อความ メッセージ 메시지 消息 訊息',
 );
 const DELETION_STEM_PATTERN = joinStems(
   'delet lösch elimin supprim suprim apag verwijder slett rader togs tog.bort poist odstr[aá]n sma[zž] vymaz usun t[öő]r[öl]',
-  'șter brisa bris sil[di] hapus padam xóa xoá удал видал изтри διαγρ מחק حذ ڈیلیٹ डिलीट हटव ডিলিট মুছে ลบ 削除 삭제 删除 刪除',
+  'ડિલીટ বাদ șter brisa bris sil[di] hapus [pm]adam eltávolít xóa xoá удал видал изтри διαγρ מחק حذ ڈیلیٹ डिलीट हटव ডিলিট মুছে ลบ 削除 삭제 删除 刪除',
 );
 
 /** For a short text that the messenger wrote itself, in a language that `DELETED_MARKERS` lacks. */
@@ -70,6 +70,12 @@ export const OMITTED_TYPE_STEMS: [RegExp, MediaType][] = [
     'photo',
   ],
 ];
+
+/** The text before the colon of an Android notice: event changes, and Hungarian, Lithuanian, Polish and Romanian wordings. */
+export const NOTICE_LABEL_PATTERN = joinStems(
+  '^🗓\\uFE0F?\\s\\S (?:[Hh]ozzáadtad?|[Ee]ltávolítottad?)\\sőt$ csoport\\snevét\\serről$ ^Pridėta$',
+  '^(?:Doda|Usun[ąę])ł[ae]ś(?:\\(-\\S+\\))?$ ^Dodano(?:\\sdo\\skontaktów)?$ ^Membru\\snou\\sadăugat$',
+);
 
 const ENCRYPTION_NOTICE_PATTERN =
   /[Ee]nd.to.[Ee]nd|Ende.zu.Ende|extremo a extremo|bout en bout|ponta a ponta|ponto a ponto|сквозн|uçtan uca|مشفرة|מקצה לקצה|エンドツーエンド|종단간|端到端|端對端/;

@@ -1,13 +1,19 @@
 import type { MediaType } from '../chat/model';
 import { toDayNumber, type DayNumber } from './calendar';
 
+/** The type tags in the file names that the messenger generates, as regular expression alternatives. */
+export const ANDROID_NAME_TAGS = 'IMG|VID|PTT|AUD|STK|DOC|GIF|PTV';
+export const IOS_NAME_TAGS = 'PHOTO|VIDEO|AUDIO|STICKER|GIF';
+
 /** `IMG-20240315-WA0001.jpg` */
-const ANDROID_NAME_PATTERN = /^(IMG|VID|PTT|AUD|STK|DOC|GIF|PTV)-\d{8}-WA\d{4}/;
+const ANDROID_NAME_PATTERN = new RegExp(`^(${ANDROID_NAME_TAGS})-\\d{8}-WA\\d{4}`);
 
 /** `00000012-PHOTO-2024-03-15-14-05-33.jpg` */
-const IOS_NAME_PATTERN = /^\d{8}-(PHOTO|VIDEO|AUDIO|STICKER|GIF)-\d{4}-/;
+const IOS_NAME_PATTERN = new RegExp(`^\\d{8}-(${IOS_NAME_TAGS})-\\d{4}-`);
 
-const NAME_DATE_PATTERN = /-(\d{4})(\d\d)(\d\d)-WA\d|-(?:PHOTO|VIDEO|AUDIO|STICKER|GIF)-(\d{4})-(\d\d)-(\d\d)-/;
+const NAME_DATE_PATTERN = new RegExp(
+  `-(\\d{4})(\\d\\d)(\\d\\d)-WA\\d|-(?:${IOS_NAME_TAGS})-(\\d{4})-(\\d\\d)-(\\d\\d)-`,
+);
 
 const TYPES_BY_NAME_TAG: Partial<Record<string, MediaType>> = {
   IMG: 'photo',

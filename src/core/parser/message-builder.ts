@@ -4,7 +4,7 @@ import { toCalendarDate } from './calendar';
 import type { ContentOptions, MessageClassifier } from './common-content';
 import type { HeaderDate } from './header-date';
 import { createIosClassifier } from './ios-content';
-import { closesQuotation } from './labels';
+import { isQuotedColon } from './labels';
 import { createParticipant, toParticipantId } from './participants';
 import { getRecordContent, type Header, type TranscriptRecord } from './record';
 import { classifyWebMessage, WEB_SYSTEM_PREFIX } from './web-content';
@@ -79,7 +79,7 @@ export function createMessageBuilder(options: ContentOptions): MessageBuilder {
       if (isWeb && (label?.text ?? body).startsWith(WEB_SYSTEM_PREFIX)) {
         return addSystemLine(getRecordContent(record).slice(WEB_SYSTEM_PREFIX.length), formatTime(record));
       }
-      if (!label || (label.hasUnclosedQuotation && closesQuotation(body))) {
+      if (!label || isQuotedColon(label, body)) {
         return addSystemLine(getRecordContent(record), formatTime(record));
       }
 

@@ -6,7 +6,7 @@ import { identifyChat, readTemplateName } from './chat-identity';
 import type { FindFile } from './common-content';
 import { findDatedSections, type DatedSection } from './dated-sections';
 import { matchHeader } from './header-patterns';
-import { applyLabelWithColon, readNoticeLabel } from './known-labels';
+import { applyLabelWithColon, findNoticeLabel } from './known-labels';
 import { toDisplayName } from './labels';
 import { isEncryptionNotice } from './marker-stems';
 import { createMessageBuilder, createTimeFormatter } from './message-builder';
@@ -63,10 +63,10 @@ export async function parseTranscript(
   if (!firstSection) throw createEmptyTranscriptError(preamble);
 
   const [firstRecord] = firstSection.records;
-  const noticeLabel = getPlatform(firstRecord, isWebExport) === 'ios' ? readNoticeLabel(firstRecord) : null;
+  const noticeLabel = getPlatform(firstRecord, isWebExport) === 'ios' ? findNoticeLabel(firstSection.records) : null;
   const nameWithColon = [noticeLabel, readTemplateName(fileNames)].find((name) => name?.includes(': '));
   if (nameWithColon) await applyLabelWithColon(records, nameWithColon, signal);
-  const isLeftToRight = noticeLabel !== null && firstRecord.body.startsWith('\u200e');
+  const isLeftToRight = firstRecord.body.startsWith('\u200e');
   const builder = createMessageBuilder({ findFile, hasDirectionMarks: transcript.hasDirectionMarks, isLeftToRight });
   if (hasMessageText(preamble)) builder.addSystemLine(preamble, createTimeFormatter(firstSection.order)(firstRecord));
 

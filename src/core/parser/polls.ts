@@ -21,7 +21,7 @@ export function readPoll(body: string): MessageContent | null {
   const [title = '', ...lines] = stripMarks(body).split('\n');
   const prefix = OPTION_PREFIX_PATTERN.exec(lines.at(-1) ?? '')?.[0];
   // The messenger writes its keywords in capitals, where the script has them.
-  if (!prefix || !TITLE_PATTERN.test(title.trim()) || title !== title.toUpperCase()) return null;
+  if (!prefix || !TITLE_PATTERN.test(title.trim()) || title + prefix !== (title + prefix).toUpperCase()) return null;
 
   const options = lines.map((line) => parseOption(line.trimEnd(), prefix));
   const questionLineCount = lines.findLastIndex((line, index) => !options[index] && line.trim() !== '') + 1;

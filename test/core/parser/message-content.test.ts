@@ -69,6 +69,12 @@ describe('Android', () => {
     ]);
   });
 
+  it('keeps a typed list that resembles a poll as text', async () => {
+    const body = 'TODO:\nshopping\nBuy: eggs (12 large)\nBuy: milk (2 litres)';
+
+    expect(await parseAndroidBodies([body])).toMatchObject([{ kind: 'text', body }]);
+  });
+
   it('keeps the name of the admin who deleted a message', async () => {
     const body = 'This message was deleted by admin Bo';
 

@@ -9,12 +9,55 @@ it.each([
   ["Jan van 't Hof: say 'cheese'", "Jan van 't Hof"],
   [':): hello', ':)'],
   ['Hozzáadtad őt: Ana.', null],
+  ['Ana megváltoztatta a csoport nevét erről: „Nyár” erre: „Tél”', null],
+  ['Dodano do kontaktów: Ana', null],
+  ['Dodałeś(-aś): Ana.', null],
+  ['Pridėta: Ana ir Bo.', null],
+  ['Membru nou adăugat: Ana și Bo.', null],
+  ['ד"ר לוי: אמרתי "שלום"', 'ד"ר לוי'],
+  ['דנה שינתה את השם ל"טיול: רומא"', null],
+  ["Jake '23: the kids' toys", "Jake '23"],
   ['Bo 6\'2": say "cheese"', 'Bo 6\'2"'],
   ['Bo "Ace" Lind: hello', 'Bo "Ace" Lind'],
   ['Shift 9:30: hello', 'Shift 9:30'],
   ['__proto__: hello', '__proto__'],
 ])('finds the sender of %j', async (content, expected) => {
   expect(listSenders(await parseLines([`15/03/2024, 09:00 - ${content}`]))).toEqual([expected]);
+});
+
+it('keeps a known sender whose name has one quotation mark', async () => {
+  const chat = await parseLines(['15/03/2024, 09:00 - Bo "Ace: hello', '15/03/2024, 09:01 - Bo "Ace: say "cheese"']);
+
+  expect(listSenders(chat)).toEqual(['Bo "Ace', 'Bo "Ace']);
+});
+
+describe('in an iPhone group whose encryption notice is not the first record', () => {
+  function parseGroup(body: string) {
+    return parseIosRecords([
+      '[15/03/2016, 09:00:00] Football: \u200eYou created this group',
+      '[15/03/2016, 09:00:00] Football: \u200eMessages and calls are end-to-end encrypted. Only people in this chat can read them.',
+      `[15/03/2024, 09:00:00] Ana: ${body}`,
+    ]);
+  }
+
+  it('takes the chat name from the notice', async () => {
+    expect(await parseGroup('hello')).toMatchObject({ name: 'Football', isGroup: true });
+  });
+
+  it.each([
+    ['\u200fמה נשמע', 'text'],
+    ['\u200fاحذف الرسالة', 'text'],
+    ['\u200eEVENT: Cup final', 'text'],
+    ['\u200ePOLL:\nWhen?\n\u200eOPTION: Monday (1 vote)', 'text'],
+    ['\u200eMensagem apagada por um admin (Roberta Albuquerque)', 'deleted'],
+    ['\u200eAnda telah memadamkan mesej ini.', 'deleted'],
+  ])('keeps the sender of %j, as kind %s', async (body, kind) => {
+    expect((await parseGroup(body)).messages[2]).toMatchObject({ kind, senderId: 'sender:Ana' });
+  });
+
+  it('does not take a timer notice for a deleted message', async () => {
+    expect(listSenders(await parseGroup('\u200e你已關閉「自動刪除訊息」功能。\u200e變更時限'))[2]).toBeNull();
+  });
 });
 
 it('does not look for a label in a continuation line', async () => {

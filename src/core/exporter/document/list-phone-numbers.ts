@@ -42,15 +42,14 @@ export async function listPhoneNumbers(
   const source = { chat, chatImport, options: { ...options, hideNumbers: true } };
   const context = createDocumentContext(source, (number, text) => {
     const { digits, start, end } = number;
-    const listedNumber = numbersByDigits.get(digits);
-    if (listedNumber) listedNumber.count += 1;
-    else
-      numbersByDigits.set(digits, {
-        digits,
-        text: text.slice(start, end),
-        count: 1,
-        context: getContextLine(text, number),
-      });
+    const listedNumber = numbersByDigits.get(digits) ?? {
+      digits,
+      text: text.slice(start, end),
+      count: 0,
+      context: getContextLine(text, number),
+    };
+    listedNumber.count += 1;
+    numbersByDigits.set(digits, listedNumber);
   });
   await buildEntries(context, { signal, onProgress: () => undefined });
   buildTitle(context);

@@ -1,3 +1,4 @@
+import { ANDROID_NAME_TAGS, IOS_NAME_TAGS } from '../../../parser/media-names';
 import { countDigits, hasPlusPrefix, MIN_DIGIT_COUNT, type DigitGroup } from './digit-runs';
 
 /** The range covers Solar Hijri, Gregorian and Buddhist years. `06-12-5678` is a phone number. */
@@ -7,8 +8,8 @@ const DATE_GROUP_COUNT = 3;
 const DATE_SEPARATORS = ['/', '.', '-'];
 
 /** Ends before the counter, whose digits can start a phone number. */
-const ANDROID_FILE_NAME = '(?:IMG|VID|PTT|AUD|STK|DOC|GIF|PTV)-\\d{8}(?=-WA\\d{4})';
-const IOS_FILE_NAME = '(?:00\\d{6}-)?(?:PHOTO|VIDEO|AUDIO|STICKER|GIF)-\\d{4}(?:-\\d\\d){2}-[0-2]\\d(?:-[0-5]\\d){2}';
+const ANDROID_FILE_NAME = `(?:${ANDROID_NAME_TAGS})-\\d{8}(?=-WA\\d{4})`;
+const IOS_FILE_NAME = `(?:00\\d{6}-)?(?:${IOS_NAME_TAGS})-\\d{4}(?:-\\d\\d){2}-[0-2]\\d(?:-[0-5]\\d){2}`;
 const GENERATED_FILE_NAME_PATTERN = new RegExp(`\\b(?:${ANDROID_FILE_NAME}|${IOS_FILE_NAME})(?![-.]?\\d\\d|\\d)`, 'g');
 const FILE_NAME_DATE_PATTERN = /[A-Z]-(\d{4})-?(\d\d)-?(\d\d)/;
 
