@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { useLoadedChat } from '../../contexts/loaded-chat-context';
 import { useHardwareBack } from '../../hooks/use-hardware-back';
-import type { ScrollTarget } from './list/use-message-window';
+import { INITIAL_TARGET } from './list/use-message-window';
 import { useChatSearch } from './search/use-chat-search';
 import { useMessageContextValue } from './use-message-context-value';
 
@@ -17,7 +17,7 @@ interface OpenSheet {
 export function usePreviewViewModel() {
   const { chatImport, chat } = useLoadedChat();
   const router = useRouter();
-  const [target, scrollTo] = useState<ScrollTarget>({ messageIndex: 0, viewPosition: 0 });
+  const [target, scrollTo] = useState(INITIAL_TARGET);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const visibleIndex = useRef(0);
   const search = useChatSearch(chat.messages, scrollTo);

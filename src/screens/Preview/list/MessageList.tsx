@@ -1,10 +1,11 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useRef } from 'react';
 
 import { MessageItem } from '../message/MessageItem';
 import { ListOverlay, type ListOverlayHandle } from './ListOverlay';
 import type { MessageRow } from './message-rows';
 import type { MessageWindow } from './use-message-window';
+import { useScrollToTarget } from './use-scroll-to-target';
 
 interface MessageListProps {
   messageWindow: MessageWindow;
@@ -26,25 +27,13 @@ function getRowType({ message }: MessageRow): string {
 }
 
 export function MessageList({ messageWindow, onFirstVisibleIndexChange, ...pagingProps }: MessageListProps) {
-  const { id, rows, startIndex, target } = messageWindow;
+  const { id, rows, startIndex } = messageWindow;
   const listRef = useRef<FlashListRef<MessageRow>>(null);
   const overlayRef = useRef<ListOverlayHandle>(null);
-  const [isLaidOut, setIsLaidOut] = useState(false);
+  useScrollToTarget(listRef, messageWindow);
 
   // With keys that no other window has, the list does not try to keep its position when the window is replaced.
   const getRowKey = useCallback((row: MessageRow) => `${id}-${row.message.index}`, [id]);
-
-  const scrollToTarget = useEffectEvent(() =>
-    listRef.current?.scrollToIndex({
-      index: target.messageIndex - startIndex,
-      viewPosition: target.viewPosition,
-      animated: false,
-    }),
-  );
-
-  useLayoutEffect(() => {
-    if (isLaidOut) void scrollToTarget();
-  }, [isLaidOut, id, target]);
 
   function reportScroll() {
     const { startIndex: firstOffset = 0, endIndex: lastOffset = 0 } = listRef.current?.computeVisibleIndices() ?? {};
@@ -64,7 +53,6 @@ export function MessageList({ messageWindow, onFirstVisibleIndexChange, ...pagin
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        onLoad={() => setIsLaidOut(true)}
         onScroll={reportScroll}
         onStartReachedThreshold={PAGE_LOAD_DISTANCE}
         onEndReachedThreshold={PAGE_LOAD_DISTANCE}

@@ -12,13 +12,15 @@ export interface ScrollTarget {
 }
 
 export interface MessageWindow {
-  /** Differs between windows, but stays the same while one grows. */
+  /** Counts the windows from 1, and stays the same while one grows. */
   id: number;
   messages: readonly Message[];
   target: ScrollTarget;
   startIndex: number;
   rows: MessageRow[];
 }
+
+export const INITIAL_TARGET: ScrollTarget = { messageIndex: 0, viewPosition: 0 };
 
 const PAGE_ROW_COUNT = 120;
 

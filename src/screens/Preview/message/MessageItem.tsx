@@ -22,7 +22,10 @@ export function MessageItem({ row }: { row: MessageRow }) {
           <DayLabel date={message.sentAt} />
         </View>
       )}
-      <View className="px-3 py-px" style={message.index === flashedIndex && { backgroundColor: `${colors.accent}40` }}>
+      <View className="px-3 py-px">
+        {message.index === flashedIndex && (
+          <View testID="flashed-message" className="absolute inset-0 bg-accent opacity-25" />
+        )}
         {sender ? (
           <Bubble row={row} sender={sender} highlight={highlight} />
         ) : (

@@ -9,7 +9,7 @@ export function SearchHeader({ search }: { search: ChatSearch }) {
         autoFocus
         label="Search this chat"
         value={search.query}
-        onChangeText={search.setQuery}
+        onChangeText={search.changeQuery}
         className="mr-2 flex-1"
       />
     </ScreenHeader>

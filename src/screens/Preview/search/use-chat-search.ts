@@ -23,13 +23,12 @@ export type ChatSearch = ReturnType<typeof useChatSearch>;
 export function useChatSearch(messages: readonly Message[], scrollTo: (target: ScrollTarget) => void) {
   const [isOpen, setIsOpen] = useState(false);
   const [query, setQuery] = useState('');
-  const [lastResult, setLastResult] = useState(NO_RESULT);
+  const [result, setResult] = useState(NO_RESULT);
   const foldedQuery = foldQuery(query);
-  const result = foldedQuery === '' ? NO_RESULT : lastResult;
 
   const showResult = useCallback(
     (nextResult: SearchResult) => {
-      setLastResult(nextResult);
+      setResult(nextResult);
       const message = messages[nextResult.matchIndexes[nextResult.position] ?? -1];
       if (!message) return;
       scrollTo({ messageIndex: message.index, viewPosition: getMatchViewPosition(message, nextResult.foldedQuery) });
@@ -38,11 +37,12 @@ export function useChatSearch(messages: readonly Message[], scrollTo: (target: S
   );
 
   useEffect(() => {
+    if (foldedQuery === '') return undefined;
     const controller = new AbortController();
     const timeout = setTimeout(async () => {
       try {
         const matchIndexes = await searchMessages(messages, foldedQuery, controller.signal);
-        showResult(foldedQuery === '' ? NO_RESULT : { foldedQuery, matchIndexes, position: 0 });
+        showResult({ foldedQuery, matchIndexes, position: 0 });
       } catch (error) {
         if (getErrorCode(error) !== 'cancelled') throw error;
       }
@@ -56,7 +56,14 @@ export function useChatSearch(messages: readonly Message[], scrollTo: (target: S
   const close = useCallback(() => {
     setIsOpen(false);
     setQuery('');
+    setResult(NO_RESULT);
   }, []);
+
+  /** The previous result stays on screen while the next one is pending. */
+  function changeQuery(text: string) {
+    setQuery(text);
+    if (foldQuery(text) === '') setResult(NO_RESULT);
+  }
 
   /** `position` wraps around at both ends. */
   function selectMatch(position: number) {
@@ -65,5 +72,5 @@ export function useChatSearch(messages: readonly Message[], scrollTo: (target: S
   }
 
   const isSearching = foldedQuery !== result.foldedQuery;
-  return { isOpen, query, result, isSearching, setQuery, selectMatch, open: () => setIsOpen(true), close };
+  return { isOpen, query, result, isSearching, changeQuery, selectMatch, open: () => setIsOpen(true), close };
 }
