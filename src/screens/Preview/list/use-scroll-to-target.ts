@@ -9,16 +9,16 @@ export function useScrollToTarget(
   listRef: RefObject<FlashListRef<MessageRow> | null>,
   { id, startIndex, target }: MessageWindow,
 ): void {
-  const scrollToTarget = useEffectEvent(async () => {
+  const scrollToTarget = useEffectEvent(() => {
     const { messageIndex, viewPosition } = target;
-    await listRef.current?.scrollToIndex({ index: messageIndex - startIndex, viewPosition, animated: false });
+    void listRef.current?.scrollToIndex({ index: messageIndex - startIndex, viewPosition, animated: false });
   });
 
   useLayoutEffect(() => {
     if (id === 1 && target === INITIAL_TARGET) return undefined;
-    let isCurrent = true;
-    // Near the end of the list, the first scroll is clamped to the content height from before the rows were measured.
-    void scrollToTarget().then(() => isCurrent && scrollToTarget());
-    return () => void (isCurrent = false);
+    scrollToTarget();
+    // The first scroll is clamped to the content height from before the new rows were measured.
+    const frameId = requestAnimationFrame(() => scrollToTarget());
+    return () => cancelAnimationFrame(frameId);
   }, [id, target]);
 }
