@@ -6,6 +6,8 @@ import { getButton, openSampleChat } from './support/preview';
 
 const OPTIONS = { messageCount: 40, photoEdgePx: 400 };
 const CENTER = { x: 195, y: 420 };
+const DRAG_STEP_COUNT = 20;
+const DRAG_STEP_SEC = 0.01;
 
 function getPhoto(page: Page, photoNumber: number): Locator {
   return page.getByRole('img', { name: `Photo ${photoNumber}`, exact: true });
@@ -15,11 +17,19 @@ async function getWidth(locator: Locator): Promise<number> {
   return Math.round((await locator.boundingBox())?.width ?? 0);
 }
 
-async function dragPointer(page: Page, from: typeof CENTER, to: typeof CENTER): Promise<void> {
-  await page.mouse.move(from.x, from.y);
-  await page.mouse.down();
-  await page.mouse.move(to.x, to.y, { steps: 40 });
-  await page.mouse.up();
+/** The events carry their own timestamps, so the gesture's velocity does not depend on the machine's load. */
+async function dragFinger(page: Page, from: typeof CENTER, to: typeof CENTER): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  const startSec = Date.now() / 1000;
+  for (let step = 0; step <= DRAG_STEP_COUNT; step += 1) {
+    const fraction = (step / DRAG_STEP_COUNT) ** 2;
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction }],
+      timestamp: startSec + step * DRAG_STEP_SEC,
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 test.beforeEach(async ({ page }) => {
@@ -32,7 +42,7 @@ test('acceptance check 6: a photo opens the Gallery, and a swipe left shows the 
   const photos = generateChat(OPTIONS).messages.filter(({ media }) => media?.type === 'photo');
   await expect(page.getByText(`1 of ${photos.length}`)).toBeVisible();
 
-  await dragPointer(page, { ...CENTER, x: 360 }, { ...CENTER, x: 30 });
+  await dragFinger(page, { ...CENTER, x: 360 }, { ...CENTER, x: 30 });
 
   await expect(page.getByText(`2 of ${photos.length}`)).toBeVisible();
   await expect(getPhoto(page, 2)).toBeInViewport({ ratio: 1 });
@@ -58,7 +68,7 @@ test('a pinch zooms the photo', async ({ page }) => {
 });
 
 test('a pull down closes the Gallery', async ({ page }) => {
-  await dragPointer(page, CENTER, { ...CENTER, y: 720 });
+  await dragFinger(page, CENTER, { ...CENTER, y: 720 });
 
   await expect(getButton(page, 'Export')).toBeVisible();
 });

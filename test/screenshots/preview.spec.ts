@@ -79,6 +79,7 @@ test('long names, long texts and damaged media at 320 px', async ({ page }) => {
   await scrollUntilVisible(page, getRow(page, 14));
   await saveScreenshot(page, 'preview-narrow-damaged');
   await searchChat(page, 'plumber');
+  await page.getByTestId('active-match').waitFor();
   await saveScreenshot(page, 'preview-narrow-long-message');
   await getButton(page, 'Close search').click();
   await getButton(page, 'Jump to date').click();

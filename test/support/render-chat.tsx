@@ -8,6 +8,9 @@ import type { TestServices } from './create-test-services';
 import { writeEdgeCaseExport } from './edge-case-export';
 import { renderApp } from './render-app';
 
+// Metro bundles this entry too. The worklets of the CommonJS build capture all of react-native, which Reanimated then walks.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+
 /** Renders the app, shares `source` to it, and waits for the first row of the Preview. */
 export async function renderChat(services: TestServices, source: ImportSource): Promise<void> {
   await renderApp(services);
@@ -16,7 +19,10 @@ export async function renderChat(services: TestServices, source: ImportSource): 
 }
 
 export async function renderSampleChat(services: TestServices, options: Partial<SampleOptions>): Promise<void> {
-  const exportPath = await writeSampleExport({ photoEdgePx: 80, ...options }, services.root.resolvePath('sample'));
+  const exportPath = await writeSampleExport(
+    { container: 'directory', photoEdgePx: 80, ...options },
+    services.root.resolvePath('sample'),
+  );
   await renderChat(services, createImportSource(exportPath));
 }
 
@@ -27,7 +33,8 @@ export async function renderEdgeCaseChat(services: TestServices): Promise<void> 
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 export async function searchChat(query: string): Promise<void> {

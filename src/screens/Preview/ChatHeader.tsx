@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -14,8 +15,12 @@ interface ChatHeaderProps {
   onJumpToDate(): void;
 }
 
+/** A narrower title has room only for the message count. */
+const MIN_WIDTH_FOR_PEOPLE_COUNT = 170;
+
 export function ChatHeader({ onShowDetails, onSearch, onJumpToDate }: ChatHeaderProps) {
   const { chatImport, chat } = useLoadedChat();
+  const [hasRoomForPeopleCount, setHasRoomForPeopleCount] = useState(true);
   const title = getChatTitle(chatImport);
   const messageCount = formatCount(chat.messages.length, 'message');
   const peopleCount = formatCount(chat.participants.length, 'person', 'people');
@@ -29,12 +34,17 @@ export function ChatHeader({ onShowDetails, onSearch, onJumpToDate }: ChatHeader
         className="-ml-1 min-h-[44px] flex-1 flex-row items-center gap-2.5 active:opacity-60"
       >
         <Avatar name={title} />
-        <View className="shrink">
+        <View
+          className="flex-1"
+          onLayout={({ nativeEvent }) =>
+            setHasRoomForPeopleCount(nativeEvent.layout.width >= MIN_WIDTH_FOR_PEOPLE_COUNT)
+          }
+        >
           <AppText role="heading" variant="headline" numberOfLines={1} className="text-left">
             {title}
           </AppText>
           <AppText variant="caption" tone="textMuted" numberOfLines={1}>
-            {chat.isGroup ? `${messageCount} · ${peopleCount}` : messageCount}
+            {chat.isGroup && hasRoomForPeopleCount ? `${messageCount} · ${peopleCount}` : messageCount}
           </AppText>
         </View>
       </Pressable>

@@ -57,7 +57,12 @@ export function VoiceNotePlayer({ media, file }: { media: Media; file: MediaFile
         isDisabled={durationSec === null}
         onChange={(step) => playback.seek(note, (step / SEEK_STEP_COUNT) * (durationSec ?? 0))}
       />
-      <AppText variant="caption" tone={mutedTone} className="min-w-[32px] text-right tabular-nums">
+      <AppText
+        variant="caption"
+        tone={mutedTone}
+        className="min-w-[32px] text-right"
+        style={{ fontVariant: ['tabular-nums'] }}
+      >
         {status ? formatDuration(positionSec) : durationText}
       </AppText>
     </View>
