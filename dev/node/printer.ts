@@ -1,3 +1,6 @@
+import { rm, writeFile } from 'node:fs/promises';
+import { pathToFileURL } from 'node:url';
+
 import type { Browser, Page } from 'playwright-core';
 
 import type { Printer } from '../../src/services/rendering';
@@ -7,7 +10,7 @@ import type { StorageRoot } from './storage-root';
 const POINTS_PER_INCH = 72;
 
 /** Chromium would otherwise lay the document out for the screen before and after printing it. */
-const SKIP_SCREEN_LAYOUT = '<style media="screen">:root { display: none; }</style>';
+const SKIP_SCREEN_LAYOUT = '<!doctype html><style media="screen">:root { display: none; }</style>';
 
 /** Preloading the address bar and a spare renderer is half of the start-up time. This list replaces Playwright's. */
 const DISABLED_FEATURES = [
@@ -42,11 +45,15 @@ export function createNodePrinter(root: StorageRoot): NodePrinter {
   return {
     async printToFile({ html, widthPt, heightPt }, outputPath) {
       const { browser, idlePages } = await (sessionPromise ??= startSession());
+      const pdfPath = await root.prepareOutputPath(outputPath);
+      const htmlPath = `${pdfPath}.html`;
       const page = idlePages.pop() ?? (await browser.newPage({ javaScriptEnabled: false, offline: true }));
       try {
-        await page.setContent(html + SKIP_SCREEN_LAYOUT, { timeout: 0 });
+        // `setContent` would copy megabytes of markup several times in this process.
+        await writeFile(htmlPath, [SKIP_SCREEN_LAYOUT, html]);
+        await page.goto(pathToFileURL(htmlPath).href, { timeout: 0 });
         await page.pdf({
-          path: await root.prepareOutputPath(outputPath),
+          path: pdfPath,
           width: `${widthPt / POINTS_PER_INCH}in`,
           height: `${heightPt / POINTS_PER_INCH}in`,
         });
@@ -56,6 +63,8 @@ export function createNodePrinter(root: StorageRoot): NodePrinter {
       } catch (error) {
         await page.close();
         throw error;
+      } finally {
+        await rm(htmlPath, { force: true });
       }
     },
     async close() {

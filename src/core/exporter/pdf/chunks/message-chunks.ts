@@ -69,9 +69,10 @@ export class MessageChunks implements ChunkSource {
     const [firstItem, ...otherItems] = await this.readItems(fonts);
     if (!firstItem) return null;
 
-    const otherMarkup: string[] = [];
-    for (const item of otherItems) {
-      if (otherMarkup.push(renderItem(context, item).markup) % YIELD_INTERVAL === 0) await yieldToUi(context.signal);
+    let otherMarkup = '';
+    for (const [index, item] of otherItems.entries()) {
+      otherMarkup += renderItem(context, item).markup;
+      if (index % YIELD_INTERVAL === 0) await yieldToUi(context.signal);
     }
     const fontCss = await renderFontCss(this.services.fonts, fonts, context.signal);
     const times = [firstItem, ...otherItems].flatMap(({ entry }) => (entry.type === 'message' ? entry.sentAt : []));
@@ -85,7 +86,7 @@ export class MessageChunks implements ChunkSource {
       renderHtml(startOffsetPt) {
         // A chunk that starts a new column repeats the day label.
         const opening = renderItem(context, startOffsetPt > 0 ? firstItem : { ...firstItem, previousMessage: null });
-        const content = html`${opening}${new SafeHtml(otherMarkup.join(''))}`;
+        const content = html`${opening}${new SafeHtml(otherMarkup)}`;
         return renderChunkDocument(fontCss + context.css, pageSize, startOffsetPt, content);
       },
     };
