@@ -1,5 +1,5 @@
 import { getCalendarDate } from '../format/dates';
-import type { CalendarDate, Chat } from './model';
+import type { CalendarDate, Chat, Message } from './model';
 
 export interface ChatDates {
   /** The dates that have a message. */
@@ -8,9 +8,23 @@ export interface ChatDates {
   lastDate: CalendarDate;
 }
 
-/** Reads every message, because timestamps can step backwards. */
-export function getChatDates({ messages }: Chat): ChatDates {
-  const dates = new Set(messages.map(({ sentAt }) => getCalendarDate(sentAt)));
+function listDates(messages: readonly Message[]): ChatDates {
+  const dates = new Set<CalendarDate>();
+  let date: CalendarDate | null = null;
+  for (const { sentAt } of messages) {
+    if (date !== null && sentAt.startsWith(date)) continue;
+    date = getCalendarDate(sentAt);
+    dates.add(date);
+  }
   const sortedDates = [...dates].sort();
   return { dates, firstDate: sortedDates[0] ?? '', lastDate: sortedDates.at(-1) ?? '' };
+}
+
+const chatDatesCache = new WeakMap<readonly Message[], ChatDates>();
+
+/** The first call reads every message, because timestamps can step backwards. */
+export function getChatDates({ messages }: Chat): ChatDates {
+  const chatDates = chatDatesCache.get(messages) ?? listDates(messages);
+  chatDatesCache.set(messages, chatDates);
+  return chatDates;
 }

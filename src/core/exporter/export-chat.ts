@@ -1,7 +1,7 @@
 import type { CoreServices } from '../../services/core-services';
 import type { StoragePath } from '../../services/file-system';
 import { AppError, toAppError } from '../errors/app-error';
-import { throwIfCancelled, type Task } from '../tasks/task';
+import { throwIfCancelled, yieldToUi, type Task } from '../tasks/task';
 import { buildExportDocument, type DocumentRequest } from './document/build-export-document';
 import type { ExportDocument } from './document/model';
 import { selectMessages, throwIfSelectionInvalid } from './document/select-messages';
@@ -40,9 +40,14 @@ function createSubtask(task: Task<ExportProgress>, start: number, end: number): 
   };
 }
 
-async function checkPreconditions({ files }: ExportServices, { chat, options }: ExportRequest): Promise<void> {
+async function checkPreconditions(
+  { files }: ExportServices,
+  { chat, options }: ExportRequest,
+  signal: AbortSignal,
+): Promise<void> {
   const messages = selectMessages(chat, options);
   throwIfSelectionInvalid(options, messages.length);
+  await yieldToUi(signal);
 
   const estimatedBytes = estimateExportBytes(messages, options);
   const freeBytes = await files.getFreeBytes();
@@ -93,7 +98,7 @@ export async function exportChat(
   task: Task<ExportProgress>,
 ): Promise<ExportResult> {
   try {
-    await checkPreconditions(services, request);
+    await checkPreconditions(services, request, task.signal);
     const exportDocument = await buildExportDocument(request, createSubtask(task, 0, FILTERING_END_FRACTION));
     const output = await writeAndMeasure(
       services,

@@ -1,4 +1,4 @@
-import { forEachBatch } from './batches';
+import { forEachBatch } from '../tasks/batches';
 import { startsWithMark } from './direction-marks';
 import { parseLabel } from './labels';
 import { isEncryptionNotice } from './marker-stems';

@@ -1,7 +1,7 @@
 import type { Chat, DateOrder } from '../chat/model';
 import { AppError } from '../errors/app-error';
+import { forEachBatch } from '../tasks/batches';
 import type { Task } from '../tasks/task';
-import { forEachBatch } from './batches';
 import { identifyChat, readTemplateName } from './chat-identity';
 import type { FindFile } from './common-content';
 import { findDatedSections, type DatedSection } from './dated-sections';

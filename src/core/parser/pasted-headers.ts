@@ -1,5 +1,5 @@
 import type { DateOrder } from '../chat/model';
-import { forEachBatch } from './batches';
+import { forEachBatch } from '../tasks/batches';
 import { detectDateOrder, type DateOrderHints } from './date-order';
 import { isEncryptionNotice } from './marker-stems';
 import { memoize } from './memoize';

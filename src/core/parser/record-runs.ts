@@ -1,4 +1,4 @@
-import { forEachBatch } from './batches';
+import { forEachBatch } from '../tasks/batches';
 import { getRecordText, type TranscriptRecord } from './record';
 
 /** One or more consecutive records. */

@@ -1,5 +1,5 @@
 import type { Message, Quote } from '../chat/model';
-import { forEachBatch } from './batches';
+import { forEachBatch } from '../tasks/batches';
 import type { FindFile } from './common-content';
 import { toAsciiDigits } from './digits';
 import { toDisplayName } from './labels';

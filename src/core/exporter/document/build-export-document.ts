@@ -1,4 +1,5 @@
 import type { CalendarDate, TextDirection } from '../../chat/model';
+import { forEachBatch } from '../../tasks/batches';
 import { yieldToUi, type Task } from '../../tasks/task';
 import type { ExportProgress } from '../export-progress';
 import { buildEntries } from './build-entries';
@@ -19,26 +20,31 @@ const MAX_DIRECTION_SAMPLE_COUNT = 2000;
 /** Counts a regular sample of the messages. A photo or an emoji has no direction and does not count. */
 function getMajorityDirection(messages: readonly DocumentMessage[]): TextDirection {
   const step = Math.ceil(messages.length / MAX_DIRECTION_SAMPLE_COUNT);
-  const samples = messages.filter(
-    ({ sender, content }, index) => index % step === 0 && sender !== null && containsLetter(content.text),
-  );
-  return samples.filter(({ direction }) => direction === 'rtl').length > samples.length / 2 ? 'rtl' : 'ltr';
+  const counts = { ltr: 0, rtl: 0 };
+  for (let index = 0; index < messages.length; index += step) {
+    const message = messages[index];
+    if (message?.sender && containsLetter(message.content.text)) counts[message.direction] += 1;
+  }
+  return counts.rtl > counts.ltr ? 'rtl' : 'ltr';
 }
 
 /** `messages` is not empty. Times can step backwards, so the period is their minimum and maximum. */
-function buildSummary(
+async function buildSummary(
   context: DocumentContext,
   messages: readonly DocumentMessage[],
   notes: string[],
-): DocumentSummary {
+  signal: AbortSignal,
+): Promise<DocumentSummary> {
   let firstAt = messages[0]?.sentAt ?? '';
   let lastAt = firstAt;
   let mediaCount = 0;
-  for (const { sentAt, attachment } of messages) {
-    if (sentAt < firstAt) firstAt = sentAt;
-    if (sentAt > lastAt) lastAt = sentAt;
-    if (attachment?.status === 'included') mediaCount += 1;
-  }
+  await forEachBatch(messages, signal, (batch) => {
+    for (const { sentAt, attachment } of batch) {
+      if (sentAt >= lastAt) lastAt = sentAt;
+      else if (sentAt < firstAt) firstAt = sentAt;
+      if (attachment?.status === 'included') mediaCount += 1;
+    }
+  });
   const senders = [...context.sendersById.values()]
     .filter(({ messageCount }) => messageCount > 0)
     .sort((first, second) => second.messageCount - first.messageCount);
@@ -70,7 +76,7 @@ export async function buildExportDocument(
     isGroup: chat.isGroup,
     hasSeconds: chat.hasSeconds,
     options: { pdfLayout, paper, textSizePt, mono, cover, webLook, clock },
-    summary: buildSummary(context, messages, listNotes(context, visibleNumberCount)),
+    summary: await buildSummary(context, messages, listNotes(context, visibleNumberCount), task.signal),
     entries: options.order === 'desc' ? entries.reverse() : entries,
     recordDetails: options.includeProvenance
       ? await buildRecordDetails(context, { title, messages, visibleNumberCount }, task.signal)

@@ -79,7 +79,10 @@ export function createTextRewriter({ options, participantIndex, getLabel, onNumb
   const rewritePlainText = (text: string) => editText(text, createNumberEdits(text));
 
   return {
-    rewriteMessageText: (content) => rewriteContent(content, findMentions(content, participantIndex)),
+    rewriteMessageText(content) {
+      const canChange = options.hideNumbers || content.spans.length > 0;
+      return canChange ? rewriteContent(content, findMentions(content, participantIndex)) : content;
+    },
     rewriteSystemText: (content) => rewriteContent(content, findSystemLineReferences(content.text, participantIndex)),
     rewritePlainText,
     rewriteFileName(fileName) {

@@ -6,20 +6,20 @@ import { FontCollector } from '../fonts/font-collector';
 import { renderFontCss } from '../fonts/font-css';
 import { FontSelector } from '../fonts/font-selector';
 import type { Typeface } from '../fonts/model';
-
-const ENTRIES_PER_BATCH = 500;
+import type { PageSection } from './page-sections';
 
 /** The fonts go into the page's head, so this reads all text before any message is written. */
 export async function renderPageFontCss(
   fonts: FontAssets,
   { title, summary, entries, recordDetails }: ExportDocument,
+  sections: readonly PageSection[],
   typeface: Typeface,
   signal: AbortSignal,
 ): Promise<string> {
   const collector = new FontCollector(new FontSelector(entries), typeface);
   collector.addText([title, ...summary.notes].join(' '));
-  for (let start = 0; start < entries.length; start += ENTRIES_PER_BATCH) {
-    for (const entry of entries.slice(start, start + ENTRIES_PER_BATCH)) {
+  for (const section of sections) {
+    for (const entry of section.entries) {
       if (entry.type === 'message') collector.addMessage(entry);
     }
     await yieldToUi(signal);

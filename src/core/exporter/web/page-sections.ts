@@ -3,6 +3,8 @@ import { yieldToUi } from '../../tasks/task';
 import type { DocumentEntry } from '../document/model';
 
 const MAX_SECTION_ENTRY_COUNT = 200;
+/** Keeps the work between two yields short when the messages are long. */
+const MAX_SECTION_TEXT_LENGTH = 30_000;
 const MONTH_KEY_LENGTH = 'YYYY-MM'.length;
 
 export interface PageMonth {
@@ -26,6 +28,7 @@ export async function splitIntoSections(
 ): Promise<PageSection[]> {
   const months = new Map<string, PageMonth>();
   const sections: PageSection[] = [];
+  let textLength = 0;
   for (const entry of entries) {
     let startedMonth: PageMonth | null = null;
     if (entry.type === 'message') {
@@ -39,12 +42,15 @@ export async function splitIntoSections(
       }
     }
     const section = sections[sections.length - 1];
-    if (section && !startedMonth && section.entries.length < MAX_SECTION_ENTRY_COUNT) {
+    const hasRoom = section && section.entries.length < MAX_SECTION_ENTRY_COUNT && textLength < MAX_SECTION_TEXT_LENGTH;
+    if (hasRoom && !startedMonth) {
       section.entries.push(entry);
     } else {
       sections.push({ entries: [entry], month: startedMonth });
+      textLength = 0;
       await yieldToUi(signal);
     }
+    if (entry.type === 'message') textLength += entry.content.text.length;
   }
   return sections;
 }

@@ -12,16 +12,15 @@ import { renderPageHead } from './page-head';
 import { renderMonthIndex, renderToolbar } from './page-navigation';
 import { createProgressReporter } from './page-progress';
 import { PAGE_SCRIPT } from './page-script.generated';
-import { createAnchorIds, splitIntoSections } from './page-sections';
+import { createAnchorIds, splitIntoSections, type PageSection } from './page-sections';
 import { renderPageFooter, renderPageSummary } from './page-summary';
 import { PageWriter } from './page-writer';
 import { writeMessageSections, writeRecordDetails, type PageOutput } from './write-sections';
 
 /** The script precedes the messages, so that it works while a large page is still loading. */
-async function writeBody(output: PageOutput, exportDocument: ExportDocument): Promise<void> {
+async function writeBody(output: PageOutput, exportDocument: ExportDocument, sections: PageSection[]): Promise<void> {
   const { writer, context } = output;
-  const { title, entries, recordDetails } = exportDocument;
-  const sections = await splitIntoSections(entries, output.signal);
+  const { title, recordDetails } = exportDocument;
   const months = sections.flatMap(({ month }) => month ?? []);
 
   writer.append(html`<body${context.hasRecordDetails && html` class="has-record-details"`}>
@@ -46,17 +45,17 @@ export async function writeWebPage(
   const { signal } = task;
   const look = LOOKS[options.webLook];
   const context = createTemplateContext(exportDocument, look.arrangement, createAnchorIds(entries));
+  const sections = await splitIntoSections(entries, signal);
   const reportProgress = createProgressReporter(entries, task);
   reportProgress(0, 0);
 
   const fileWriter = await services.files.openWriter(outputPath);
   try {
     const writer = new PageWriter(fileWriter);
-    writer.append(
-      renderPageHead(title, look, await renderPageFontCss(services.fonts, exportDocument, look.typeface, signal)),
-    );
+    const fontCss = await renderPageFontCss(services.fonts, exportDocument, sections, look.typeface, signal);
+    writer.append(renderPageHead(title, look, fontCss));
     await writer.flush();
-    await writeBody({ services, writer, context, signal, reportProgress }, exportDocument);
+    await writeBody({ services, writer, context, signal, reportProgress }, exportDocument, sections);
     await writer.flush();
   } finally {
     await fileWriter.close();

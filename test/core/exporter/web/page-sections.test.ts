@@ -19,6 +19,14 @@ describe('splitIntoSections', () => {
     ]);
   });
 
+  it('starts a new section after long messages', async () => {
+    const { entries } = await buildDocument(buildChat(Array.from({ length: 5 }, () => ({ body: 'a'.repeat(20_000) }))));
+
+    const sections = await splitIntoSections(entries, signal);
+
+    expect(sections.map((section) => section.entries.length)).toEqual([2, 2, 1]);
+  });
+
   it('keeps every entry in order, in sections of at most 200', async () => {
     const monthsArbitrary = fc.array(fc.integer({ min: 1, max: 3 }), { minLength: 1, maxLength: 700, size: 'max' });
     await fc.assert(

@@ -130,6 +130,7 @@ function findEncodedOrLiteralNumbers(text: string, senderNumbers: SenderNumberIn
 function findInterruptedSenderNumbers(text: string, senderNumbers: SenderNumberIndex): PhoneNumber[] {
   if (senderNumbers.isEmpty) return [];
   const joinedText = text.replace(LIST_SEPARATOR_PATTERN, ' ');
+  if (joinedText === text) return [];
   return findLiteralNumbers(joinedText, senderNumbers).filter(
     ({ start, end, participant }) => participant && joinedText.slice(start, end) !== text.slice(start, end),
   );

@@ -1,4 +1,4 @@
-import { yieldToUi } from '../tasks/task';
+import { yieldToUi } from './task';
 
 const BATCH_SIZE = 4096;
 
