@@ -7,6 +7,7 @@ import { estimateExportBytes } from '../../../src/core/exporter/estimate-size';
 import { exportChat, type ExportServices } from '../../../src/core/exporter/export-chat';
 import { EXPORT_FORMATS, type ExportOptions } from '../../../src/core/exporter/export-options';
 import { EXPORT_STAGES, type ExportProgress } from '../../../src/core/exporter/export-progress';
+import { printToBytes } from '../../../src/core/exporter/pdf/printing/print-queue';
 import { TEMPORARY_DIRECTORY } from '../../../src/core/storage-paths';
 import { createSilentTask } from '../../../src/core/tasks/task';
 import type { Printer } from '../../../src/services/rendering';
@@ -41,6 +42,12 @@ const cachingPrinter: Printer = {
   },
 };
 const services: ExportServices = { ...nodeServices, printer: cachingPrinter };
+
+/** A print outlives a cancelled export. The next job in the queue starts after that print has deleted its file. */
+async function waitForRunningPrint(): Promise<void> {
+  const request = { html: 'Next job', widthPt: 240, heightPt: 741 };
+  await printToBytes(services, request, 'cache/next-job.pdf', new AbortController().signal);
+}
 
 function runExport(
   options: Partial<ExportOptions>,
@@ -127,6 +134,7 @@ describe.each(EXPORT_FORMATS)('as %s', (format) => {
     await expect(runExport({ format }, services, { signal: controller.signal, onProgress })).rejects.toMatchObject({
       code: 'cancelled',
     });
+    await waitForRunningPrint();
     expect(await files.listFiles(TEMPORARY_DIRECTORY)).toEqual([]);
   });
 
