@@ -36,6 +36,8 @@ test('every message kind', async ({ page }) => {
 test('search, date and details', async ({ page }) => {
   await openSampleChat(page, { platform: 'web', messageCount: 2000 });
   await saveScreenshot(page, 'preview-replies');
+  await scrollUntilVisible(page, page.getByText('Forwarded'));
+  await saveScreenshot(page, 'preview-forwarded');
   await getButton(page, 'Search').click();
   await saveScreenshot(page, 'preview-search-empty');
   await searchChat(page, 'xylophone');

@@ -1,4 +1,5 @@
 import { yieldToUi } from '../tasks/task';
+import { prependCallerName } from './call-notice';
 import { getFormattedText } from './formatted-text';
 import type { Media, Message } from './model';
 import { findMatchRanges, foldText, replaceLineBreaks } from './search-folding';
@@ -21,7 +22,7 @@ export function getSearchedFileName(media: Media | null): string | null {
 }
 
 function listSearchedFields(message: Message): string[] {
-  const fields = [getFormattedText(message).text];
+  const fields = [prependCallerName(message, getFormattedText(message)).text];
   const fileName = getSearchedFileName(message.media);
   if (fileName !== null) fields.push(fileName);
   return message.pollOptions ? fields.concat(message.pollOptions.map(({ label }) => label)) : fields;

@@ -32,6 +32,12 @@ describe('searchMessages', () => {
     expect(await findIndexes(messages, 'pizza')).toEqual([0, 1]);
   });
 
+  it('finds a call by the name of the caller', async () => {
+    const { messages } = buildChat([{ senderId: null, actorName: 'Ana', body: '\u200eVoice call, \u200e12 min' }]);
+
+    expect(await findIndexes(messages, 'ana: voice')).toEqual([0]);
+  });
+
   it('matches no phrase across two messages or two fields', async () => {
     const { messages } = buildChat([{ body: 'one' }, { body: 'two', pollOptions: [{ label: 'three', votes: 0 }] }]);
 

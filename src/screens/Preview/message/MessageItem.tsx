@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { ChatText } from '../../../components/ChatText';
 import { useTheme } from '../../../contexts/theme-context';
+import { prependCallerName } from '../../../core/chat/call-notice';
 import { getFormattedText } from '../../../core/chat/formatted-text';
 import type { MessageRow } from '../list/message-rows';
 import { Bubble } from './Bubble';
@@ -31,7 +32,7 @@ export function MessageItem({ row }: { row: MessageRow }) {
         ) : (
           <View className="my-0.5 max-w-[90%] self-center rounded-xl bg-accentSubtle px-3 py-1.5">
             <ChatText
-              content={getFormattedText(message)}
+              content={prependCallerName(message, getFormattedText(message))}
               color={colors.textMuted}
               fontSize={13}
               textAlign="center"
