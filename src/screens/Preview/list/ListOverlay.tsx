@@ -2,14 +2,13 @@ import { useEffect, useImperativeHandle, useRef, useState, useSyncExternalStore,
 import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
-import type { CalendarDate } from '../../../core/chat/model';
+import type { CalendarDate, Message } from '../../../core/chat/model';
 import { getCalendarDate } from '../../../core/format/dates';
 import { DayLabel } from '../message/DayLabel';
 import { useMessageContext } from '../message/message-context';
-import type { MessageRow } from './message-rows';
 
 export interface ListOverlayHandle {
-  reportScroll(visibleRows: { firstRow: MessageRow; lastIndex: number }): void;
+  reportScroll(visibleRows: { firstMessage: Message; lastIndex: number; isDividerAtTop: boolean }): void;
 }
 
 const DATE_VISIBLE_DURATION_MS = 1500;
@@ -26,10 +25,11 @@ export function ListOverlay({ ref }: { ref: Ref<ListOverlayHandle> }) {
   const timeout = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useImperativeHandle(ref, () => ({
-    reportScroll({ firstRow: { message, startsDay }, lastIndex }) {
-      const isOffscreen = playingIndex !== null && (playingIndex < message.index || playingIndex > lastIndex);
+    reportScroll({ firstMessage, lastIndex, isDividerAtTop }) {
+      const isOffscreen = playingIndex !== null && (playingIndex < firstMessage.index || playingIndex > lastIndex);
       setOffscreenIndex(isOffscreen ? playingIndex : null);
-      setDate(startsDay ? null : getCalendarDate(message.sentAt));
+      // The label would cover the divider, possibly with the date of the day before.
+      setDate(isDividerAtTop ? null : getCalendarDate(firstMessage.sentAt));
       clearTimeout(timeout.current);
       timeout.current = setTimeout(() => setDate(null), DATE_VISIBLE_DURATION_MS);
     },

@@ -39,7 +39,12 @@ export function MessageList({ messageWindow, onFirstVisibleIndexChange, ...pagin
     const { startIndex: firstOffset = 0, endIndex: lastOffset = 0 } = listRef.current?.computeVisibleIndices() ?? {};
     const firstRow = rows[firstOffset];
     if (!firstRow) return;
-    overlayRef.current?.reportScroll({ firstRow, lastIndex: startIndex + lastOffset });
+    const isDividerAtTop = firstRow.startsDay || rows[firstOffset + 1]?.startsDay === true;
+    overlayRef.current?.reportScroll({
+      firstMessage: firstRow.message,
+      lastIndex: startIndex + lastOffset,
+      isDividerAtTop,
+    });
     onFirstVisibleIndexChange(firstRow.message.index);
   }
 
