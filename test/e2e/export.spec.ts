@@ -2,15 +2,9 @@ import { createHash } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 
 import { readPdf } from '../support/read-pdf';
-import {
-  chooseDate,
-  closeSheet,
-  exportAndShare,
-  openExportOptions,
-  tapButton,
-  writeSample,
-} from './support/export-steps';
-import { expect, openApp, shareFiles, test } from './support/fixtures';
+import { closeSheet, getButton } from './support/controls';
+import { chooseDate, exportAndShare, openExportOptions } from './support/export-steps';
+import { expect, openApp, shareFiles, test, writeSample } from './support/fixtures';
 
 const CLAIM_LINES = [
   '14/03/2024, 09:00 - Ana Reyes: Before the period',
@@ -32,10 +26,10 @@ function writeClaimChat(): string {
 
 test('a picked Android zip becomes a PDF that is still in the Library after a restart', async ({ page }) => {
   await openApp(page);
-  await tapButton(page, 'Import chat');
-  await tapButton(page, /^Choose a file/);
-  await tapButton(page, /^Lisbon trip/);
-  await tapButton(page, 'Export');
+  await getButton(page, 'Import chat').click();
+  await getButton(page, /^Choose a file/).click();
+  await getButton(page, /^Lisbon trip/).click();
+  await getButton(page, 'Export').click();
   await page.waitForURL('**/export');
 
   const pdf = await readPdf(await exportAndShare(page));
@@ -68,7 +62,7 @@ test('a file that is no export shows its error and leaves nothing behind', async
 
 test('acceptance check 10: a start date after the end date disables Export', async ({ page }) => {
   await openExportOptions(page, writeClaimChat());
-  await tapButton(page, /^Dates/);
+  await getButton(page, /^Dates/).click();
 
   await chooseDate(page, 'From', '17 March 2024');
   await chooseDate(page, 'To', '15 March 2024');
@@ -80,7 +74,7 @@ test('acceptance check 10: a start date after the end date disables Export', asy
 
 test('a group export without people is disabled', async ({ page }) => {
   await openExportOptions(page, writeClaimChat());
-  await tapButton(page, /^People/);
+  await getButton(page, /^People/).click();
 
   await page.getByRole('checkbox', { name: 'Everyone' }).click();
   await closeSheet(page);
@@ -93,16 +87,16 @@ test('a record holds its message numbers, gaps, hash and one exempt number', asy
   const transcriptPath = writeClaimChat();
   await openExportOptions(page, transcriptPath);
   await page.getByRole('radio', { name: 'Table' }).click();
-  await tapButton(page, /^People/);
+  await getButton(page, /^People/).click();
   await page.getByRole('checkbox', { name: 'Cyrus Vance' }).click();
   await closeSheet(page);
-  await tapButton(page, /^Dates/);
+  await getButton(page, /^Dates/).click();
   await chooseDate(page, 'From', '15 March 2024');
   await chooseDate(page, 'To', '16 March 2024');
   await closeSheet(page);
   await page.getByRole('switch', { name: 'Record details' }).click();
   await page.getByRole('switch', { name: 'Hide phone numbers' }).click();
-  await tapButton(page, /^Review numbers/);
+  await getButton(page, /^Review numbers/).click();
   await page.getByRole('switch', { name: 'Leave 4471902356 visible. 2 times' }).click();
   await closeSheet(page);
 

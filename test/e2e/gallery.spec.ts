@@ -1,8 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { generateChat } from '../../dev/samples/generate-chat';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getButton, openSampleChat } from './support/preview';
+import { openSampleChat } from './support/preview';
 
 const OPTIONS = { messageCount: 40, photoEdgePx: 400 };
 const CENTER = { x: 195, y: 420 };

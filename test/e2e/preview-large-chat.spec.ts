@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { generateChat } from '../../dev/samples/generate-chat';
 import { formatDayLabel, formatLongDate, formatMonth } from '../../src/core/format/dates';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getButton, getRow, openSampleChat, scrollMessages, searchChat } from './support/preview';
+import { getRow, openSampleChat, scrollMessages, searchChat } from './support/preview';
 
 const OPTIONS = { messageCount: 100_000, media: 'none', container: 'txt', hasSerialNumbers: true } as const;
 const MAX_MOUNTED_ROW_COUNT = 100;

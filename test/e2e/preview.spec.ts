@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { generateChat } from '../../dev/samples/generate-chat';
 import { writeEdgeCaseExport } from '../support/edge-case-export';
+import { closeSheet, getButton } from './support/controls';
 import { expect, openApp, openChat, test } from './support/fixtures';
-import { closeSheet, getButton, getRow, openSampleChat, scrollUntilVisible, searchChat } from './support/preview';
+import { getRow, openSampleChat, scrollUntilVisible, searchChat } from './support/preview';
 
 async function renameTo(page: Page, buttonName: string, name: string): Promise<void> {
   await getButton(page, buttonName).click();

@@ -3,19 +3,10 @@ import { createChatImportRepository } from '../../src/persistence/chat-import-re
 import { createExportFileRepository } from '../../src/persistence/export-file-repository';
 import { loadInstallationId } from '../../src/persistence/installation-repository';
 import { createSettingsRepository } from '../../src/persistence/settings-repository';
-import type { Device } from '../../src/services/system';
 import VERSION_1 from '../fixtures/storage/version-1.json';
+import { createTestDevice } from '../support/test-device';
 
-const DEVICE: Device = {
-  locale: 'en-GB',
-  regionCode: 'GB',
-  uses24HourClock: true,
-  model: 'Test phone',
-  osName: 'Test OS',
-  osVersion: '1',
-  appVersion: '1.0.0',
-  createUuid: () => 'new-id',
-};
+const DEVICE = { ...createTestDevice(), createUuid: () => 'new-id' };
 
 const FIRST_FILE = VERSION_1['exportFile/file-1'].record;
 const SECOND_FILE = VERSION_1['exportFile/file-2'].record;

@@ -1,8 +1,11 @@
-import { act, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import sharp from 'sharp';
 import { Gallery } from 'react-native-zoom-toolkit';
 
+import { createImportSource } from '../../dev/node/source-reader';
 import { setUpTestServices } from '../support/create-test-services';
-import { pressButton, renderEdgeCaseChat, searchChat } from '../support/render-chat';
+import { pressButton, renderChat, renderEdgeCaseChat, searchChat } from '../support/render-chat';
+import { writeStorageFile } from '../support/seed-library';
 
 const getServices = setUpTestServices();
 
@@ -44,4 +47,22 @@ it('goes back only to the Preview when a released pull is reported twice', async
   await act(async () => [300, 200].forEach((translateY) => onVerticalPull({ translateY, released: true })));
 
   expect(await screen.findByLabelText('Search this chat')).toBeOnTheScreen();
+});
+
+it('holds only the neighbours of a photo in a chat with 10,000 photos', async () => {
+  const photo = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
+    .jpeg()
+    .toBuffer();
+  writeStorageFile(getServices(), 'album/photo.jpg', photo);
+  writeStorageFile(
+    getServices(),
+    'album/chat.txt',
+    '15/03/2024, 14:05 - Ana: photo.jpg (file attached)\n'.repeat(10_000),
+  );
+  await renderChat(getServices(), createImportSource(getServices().root.resolvePath('album')));
+
+  fireEvent.press((await screen.findAllByRole('button', { name: 'Photo from Ana' }))[1]);
+
+  await screen.findByText('2 of 10,000');
+  await waitFor(() => expect(screen.getAllByLabelText(/^Photo \d+$/)).toHaveLength(3));
 });

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import type { ImportSource } from '../../src/services/import-sources';
 import { setUpTestServices } from '../support/create-test-services';
 import { pauseMethod } from '../support/pause-method';
 import { renderApp } from '../support/render-app';
+import { pressButton } from '../support/render-chat';
 import { writeTranscriptSource } from '../support/transcript-source';
 
 const getServices = setUpTestServices();
@@ -15,7 +16,6 @@ function writeChat(name: string): ImportSource {
 }
 
 const share = (source: ImportSource) => act(() => getServices().deliverShare(source));
-const pressButton = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
 
 it('opens the Preview of a picked file', async () => {
   getServices().picker.pickFiles.mockResolvedValue(writeChat('Ana'));

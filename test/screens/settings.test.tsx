@@ -4,11 +4,10 @@ import { FONT_CREDITS } from '../../src/core/exporter/fonts/font-licenses.genera
 import { createStore } from '../../src/store/create-store';
 import { setUpTestServices } from '../support/create-test-services';
 import { renderApp } from '../support/render-app';
+import { pressButton } from '../support/render-chat';
 import { seedChatImport, seedExportFile } from '../support/seed-library';
 
 const getServices = setUpTestServices();
-
-const pressButton = (name: string | RegExp) => fireEvent.press(screen.getByRole('button', { name }));
 
 async function confirmDeletion(dialogTitle: string) {
   fireEvent.press(within(await screen.findByLabelText(dialogTitle)).getByRole('button', { name: 'Delete' }));
@@ -52,10 +51,10 @@ describe('Settings', () => {
   it('deletes one imported chat, and shows the storage that remains', async () => {
     const { services } = await renderWithChats();
 
-    pressButton('2 · 212 MB');
-    pressButton('Delete Lisbon trip');
+    await pressButton('2 · 212 MB');
+    await pressButton('Delete Lisbon trip');
     await confirmDeletion('Delete this chat?');
-    pressButton('Back');
+    await pressButton('Back');
 
     expect(await screen.findByText('1 · 28 MB')).toBeOnTheScreen();
     await waitFor(async () => expect(await services.files.listNames('cache/imports')).toEqual(['dad']));
@@ -64,8 +63,8 @@ describe('Settings', () => {
   it('deletes all imported chats and keeps their exports', async () => {
     const { services, file } = await renderWithChats();
 
-    pressButton(/Imported chats/);
-    pressButton('Delete all');
+    await pressButton(/Imported chats/);
+    await pressButton('Delete all');
     await confirmDeletion('Delete all chats?');
 
     await screen.findByText('No imported chats');
@@ -76,7 +75,7 @@ describe('Settings', () => {
   it('credits every bundled font and shows the licence', async () => {
     await renderApp(getServices(), '/settings');
 
-    pressButton('Font licences');
+    await pressButton('Font licences');
 
     for (const { name } of FONT_CREDITS) expect(screen.getByText(name)).toBeOnTheScreen();
     expect(screen.getByText(/PERMISSION & CONDITIONS/)).toBeOnTheScreen();

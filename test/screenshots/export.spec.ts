@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { chooseDate, closeSheet, openExportOptions, tapButton, writeSample } from '../e2e/support/export-steps';
-import { test } from '../e2e/support/fixtures';
+import { closeSheet, getButton } from '../e2e/support/controls';
+import { chooseDate, openExportOptions } from '../e2e/support/export-steps';
+import { test, writeSample } from '../e2e/support/fixtures';
 import { saveScreenshot } from './save-screenshot';
 
 async function showMessagesSection(page: Page): Promise<void> {
@@ -18,13 +19,13 @@ test('formats', async ({ page }) => {
 });
 
 test('people', async ({ page }) => {
-  await tapButton(page, /^People/);
+  await getButton(page, /^People/).click();
   await page.getByRole('checkbox', { name: 'Amira' }).click();
   await saveScreenshot(page, 'export-people');
 });
 
 test('dates', async ({ page }) => {
-  await tapButton(page, /^Dates/);
+  await getButton(page, /^Dates/).click();
   await saveScreenshot(page, 'export-dates');
   await chooseDate(page, 'From', '16 March 2024');
   await chooseDate(page, 'To', '15 March 2024');
@@ -38,7 +39,7 @@ test('numbers', async ({ page }) => {
   await page.getByRole('switch', { name: 'Hide phone numbers' }).click();
   await page.getByRole('switch', { name: 'Record details' }).click();
   await saveScreenshot(page, 'export-record');
-  await tapButton(page, /^Review numbers/);
+  await getButton(page, /^Review numbers/).click();
   await page.getByRole('switch', { name: 'Leave 4471902356 visible' }).click();
   await saveScreenshot(page, 'export-numbers');
 });
@@ -51,13 +52,13 @@ test('low storage', async ({ page }) => {
 
 test('progress', async ({ page }) => {
   await page.route('**/call/printToFile', () => undefined);
-  await Promise.all([page.waitForRequest('**/call/printToFile'), tapButton(page, 'Export')]);
+  await Promise.all([page.waitForRequest('**/call/printToFile'), getButton(page, 'Export').click()]);
   await saveScreenshot(page, 'progress');
 });
 
 test('failure', async ({ page }) => {
   await page.route('**/call/printToFile', (route) => route.fulfill({ status: 500 }));
-  await tapButton(page, 'Export');
+  await getButton(page, 'Export').click();
   await page.getByRole('button', { name: 'Try again' }).waitFor();
   await saveScreenshot(page, 'progress-failed');
 });

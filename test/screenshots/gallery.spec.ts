@@ -1,5 +1,6 @@
+import { getButton } from '../e2e/support/controls';
 import { openChat, test } from '../e2e/support/fixtures';
-import { getButton, openSampleChat, scrollUntilVisible } from '../e2e/support/preview';
+import { openSampleChat, scrollUntilVisible } from '../e2e/support/preview';
 import { writeEdgeCaseExport } from '../support/edge-case-export';
 import { saveScreenshot } from './save-screenshot';
 

@@ -1,7 +1,6 @@
 import { rmSync, writeFileSync } from 'node:fs';
 
-import { writeSample } from '../e2e/support/export-steps';
-import { openApp, openChat, shareFiles, test } from '../e2e/support/fixtures';
+import { openApp, openChat, shareFiles, test, writeSample } from '../e2e/support/fixtures';
 import { saveScreenshot } from './save-screenshot';
 
 test('choice', async ({ page }) => {

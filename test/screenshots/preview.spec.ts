@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { closeSheet, getButton } from '../e2e/support/controls';
 import { openChat, test } from '../e2e/support/fixtures';
 import {
   chooseOwner,
-  closeSheet,
-  getButton,
   getRow,
   openSampleChat,
   scrollMessages,

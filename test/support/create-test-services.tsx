@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { View } from 'react-native';
 
 import { createFakeAdsProvider } from '../../dev/fakes/fake-ads-provider';
@@ -7,6 +6,7 @@ import { createMemoryKeyValueStore } from '../../dev/fakes/memory-key-value-stor
 import type { ImportSource } from '../../src/services/import-sources';
 import type { Services } from '../../src/services/services';
 import { createTemporaryServices } from './temporary-services';
+import { createTestDevice } from './test-device';
 
 /** Real files in a temporary directory, and Jest mocks for what a phone's system provides. */
 export function createTestServices() {
@@ -24,16 +24,7 @@ export function createTestServices() {
     links: { openWebPage: jest.fn().mockResolvedValue(undefined), openMailApp: jest.fn().mockResolvedValue(undefined) },
     audio: { createPlayer: jest.fn() },
     backgroundTasks: { runTask: (_title, task) => task() },
-    device: {
-      locale: 'en-GB',
-      regionCode: 'GB',
-      uses24HourClock: true,
-      model: 'Test phone',
-      osName: 'Test OS',
-      osVersion: '1',
-      appVersion: '1.0.0',
-      createUuid: randomUUID,
-    },
+    device: createTestDevice(),
     WebView: jest.fn(() => <View testID="web-view" />),
     ads: createFakeAdsProvider('unreachable'),
     crashReporter: createFakeCrashReporter(),

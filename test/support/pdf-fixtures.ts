@@ -1,12 +1,10 @@
-import { test as baseTest } from '@playwright/test';
-
 import type { Chat } from '../../src/core/chat/model';
 import type { ExportOptions } from '../../src/core/exporter/export-options';
 import { writePdf } from '../../src/core/exporter/pdf/write-pdf';
 import { createSilentTask } from '../../src/core/tasks/task';
 import { buildDocument } from './build-document';
 import { readPdf, type PdfContents, type PdfPage, type PdfTextItem } from './read-pdf';
-import { createTemporaryServices, type TemporaryServices } from './temporary-services';
+import { testWithServices } from './services-fixture';
 
 export interface ExportedPdf extends PdfContents {
   filePath: string;
@@ -16,17 +14,7 @@ interface PdfFixtures {
   exportPdf(chat: Chat, options?: Partial<ExportOptions>): Promise<ExportedPdf>;
 }
 
-/** The tests of one worker share the services, and so one Chromium. */
-export const test = baseTest.extend<PdfFixtures, { services: TemporaryServices }>({
-  services: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-    async ({}, provide) => {
-      const services = createTemporaryServices();
-      await provide(services);
-      await services.dispose();
-    },
-    { scope: 'worker' },
-  ],
+export const test = testWithServices.extend<PdfFixtures>({
   exportPdf: async ({ services }, provide, { testId }) => {
     let exportCount = 0;
     await provide(async (chat, options = {}) => {

@@ -8,9 +8,6 @@ import type { TestServices } from './create-test-services';
 import { writeEdgeCaseExport } from './edge-case-export';
 import { renderApp } from './render-app';
 
-// Metro bundles this entry too. The worklets of the CommonJS build capture all of react-native, which Reanimated then walks.
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
-
 /** Renders the app, shares `source` to it, and waits for the first row of the Preview. */
 export async function renderChat(services: TestServices, source: ImportSource): Promise<void> {
   await renderApp(services);

@@ -1,11 +1,11 @@
-import { test as base } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import type { Chat } from '../../src/core/chat/model';
 import type { ExportOptions } from '../../src/core/exporter/export-options';
 import { writeWebPage } from '../../src/core/exporter/web/write-web-page';
 import { createSilentTask } from '../../src/core/tasks/task';
 import { buildDocument } from './build-document';
-import { createTemporaryServices, type TemporaryServices } from './temporary-services';
+import { testWithServices } from './services-fixture';
 import { buildChatOfEveryKind } from './web-page-chat';
 
 interface TestFixtures {
@@ -14,21 +14,11 @@ interface TestFixtures {
 }
 
 interface WorkerFixtures {
-  services: TemporaryServices;
   chatOfEveryKind: Chat;
 }
 
-export const test = base.extend<TestFixtures, WorkerFixtures>({
+export const test = testWithServices.extend<TestFixtures, WorkerFixtures>({
   offline: true,
-  services: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-    async ({}, provide) => {
-      const services = createTemporaryServices();
-      await provide(services);
-      await services.dispose();
-    },
-    { scope: 'worker' },
-  ],
   chatOfEveryKind: [
     async ({ services }, provide) => provide(await buildChatOfEveryKind(services.files)),
     { scope: 'worker' },
@@ -47,6 +37,6 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       await page.goto(pageUrl);
     });
 
-    base.expect(problems).toEqual([]);
+    expect(problems).toEqual([]);
   },
 });

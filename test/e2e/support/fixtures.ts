@@ -5,6 +5,8 @@ import { mkdirSync, rmSync } from 'node:fs';
 import { PROFILE_ID_KEY } from '../../../dev/browser/protocol';
 import { getProfileDirectory } from '../../../dev/browser/server/profile-directory';
 import { listFilesRecursively } from '../../../dev/node/list-files';
+import type { SampleOptions } from '../../../dev/samples/model';
+import { writeSampleExport } from '../../../dev/samples/write-sample-export';
 
 /** The first page load waits for Metro to build the bundle. */
 const BUNDLE_TIMEOUT_MS = 220_000;
@@ -54,4 +56,9 @@ export async function openChat(page: Page, filePaths: string | string[]): Promis
   await openApp(page);
   await shareFiles(page, filePaths);
   await page.waitForURL('**/chat/*');
+}
+
+/** Writes a sample export into the test's output directory and returns its path. */
+export function writeSample(options: Partial<SampleOptions>): Promise<string> {
+  return writeSampleExport(options, test.info().outputPath());
 }

@@ -1,19 +1,15 @@
 import type { Locator, Page } from '@playwright/test';
 
 import type { SampleOptions } from '../../../dev/samples/model';
-import { writeSampleExport } from '../../../dev/samples/write-sample-export';
-import { expect, openChat, test } from './fixtures';
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from './controls';
+import { expect, openChat, writeSample } from './fixtures';
 
 export function getRow(page: Page, messageIndex: number): Locator {
   return page.getByTestId(`message-${messageIndex}`);
 }
 
 export async function openSampleChat(page: Page, options: Partial<SampleOptions>): Promise<void> {
-  await openChat(page, await writeSampleExport(options, test.info().outputPath()));
+  await openChat(page, await writeSample(options));
   await expect(getRow(page, 0)).toBeVisible();
 }
 
@@ -34,11 +30,6 @@ export async function searchChat(page: Page, query: string): Promise<void> {
     await getButton(page, 'Search').click();
   }
   await page.getByRole('searchbox', { name: 'Search this chat' }).fill(query);
-}
-
-export async function closeSheet(page: Page): Promise<void> {
-  await getButton(page, 'Close').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
 }
 
 export async function chooseOwner(page: Page, name: string): Promise<void> {
