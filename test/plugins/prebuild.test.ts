@@ -83,6 +83,12 @@ describe('Android', () => {
     expect(getMainActivityOrThrow(appManifest).$['android:launchMode']).toBe('singleTask');
   });
 
+  it('drops the launch intent of a restored activity before expo-sharing reads it', () => {
+    expect(readProjectFile('android/app/src/main/java/app/chatfolio/MainActivity.kt')).toMatch(
+      /savedInstanceState != null.*Intent\.ACTION_MAIN.*super\.onCreate\(null\)/s,
+    );
+  });
+
   it('declares the export service as its only service, private and with a type', () => {
     expect(getMainApplicationOrThrow(appManifest).service?.map(({ $ }) => $)).toEqual([
       {
@@ -108,6 +114,10 @@ describe('Android', () => {
     expect(
       readProjectFile('node_modules/expo-sharing/android/src/main/java/expo/modules/sharing/ShareIntoUtils.kt'),
     ).toContain('fun convertOpenWithToShare');
+  });
+
+  it('compiles the patched expo-print instead of linking its precompiled library', () => {
+    expect(packageJson.expo.autolinking.android.buildFromSource).toContain('expo-print');
   });
 });
 
@@ -147,6 +157,10 @@ describe('iOS', () => {
     expect(readPlist(`ios/${target}/${target}.entitlements`)).toEqual({
       'com.apple.security.application-groups': [APP_GROUP],
     });
+  });
+
+  it('compiles the patched expo-print instead of linking its precompiled library', () => {
+    expect(packageJson.expo.autolinking.ios.buildFromSource).toContain('expo-print');
   });
 
   it('excludes the documents directory from backups at launch', () => {
