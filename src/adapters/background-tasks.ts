@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import BackgroundService from 'react-native-background-actions';
 
 import type { BackgroundTasks } from '../services/system';
@@ -33,11 +34,16 @@ export const nativeBackgroundTasks: BackgroundTasks = {
   async runTask(title, task) {
     const runningTask = task();
     runningTasks.add(runningTask);
-    if (runningTasks.size === 1) void startService(title);
+    if (runningTasks.size === 1) {
+      void startService(title);
+      // iOS suspends the app about 30 seconds after the screen locks.
+      activateKeepAwakeAsync().catch(() => undefined);
+    }
     try {
       return await runningTask;
     } finally {
       runningTasks.delete(runningTask);
+      if (runningTasks.size === 0) deactivateKeepAwake().catch(() => undefined);
     }
   },
 };

@@ -1,7 +1,12 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import BackgroundService from 'react-native-background-actions';
 
 import { nativeBackgroundTasks } from '../../src/adapters/background-tasks';
 
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
+}));
 jest.mock('react-native-background-actions', () => ({ start: jest.fn() }));
 
 const startService = jest.mocked(BackgroundService.start);
@@ -13,7 +18,10 @@ function startTask() {
   return { finish };
 }
 
-beforeEach(() => startService.mockReset());
+beforeEach(() => {
+  jest.clearAllMocks();
+  startService.mockReset();
+});
 
 it('starts a service of the type that the manifest declares', async () => {
   await nativeBackgroundTasks.runTask('Exporting', async () => undefined);
@@ -45,4 +53,17 @@ it('keeps one service until the last overlapping task has ended', async () => {
   await flushPromises();
 
   expect(onServiceEnd).toHaveBeenCalledTimes(1);
+});
+
+it('keeps the screen on until the last overlapping task has ended', async () => {
+  const [first, second] = [startTask(), startTask()];
+
+  first.finish();
+  await flushPromises();
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  second.finish();
+  await flushPromises();
+
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
 });
