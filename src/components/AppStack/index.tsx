@@ -14,6 +14,8 @@ export function AppStack({ children }: PropsWithChildren) {
         headerShown: false,
         contentStyle: { backgroundColor: colors.background },
         animation: isMotionReduced ? 'none' : 'default',
+        // From iOS 26 the back swipe starts anywhere by default, and competes with the sliders and the Gallery's pager.
+        fullScreenGestureEnabled: false,
       }}
     >
       {children}
