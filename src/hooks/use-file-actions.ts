@@ -1,4 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { ExportFile } from '../core/library/export-file';
 import { deleteExportFile, renameExportFile, shareExportFile } from '../store/library-thunks';
@@ -31,6 +32,8 @@ export function useFileActions(onDeleted?: () => void) {
 
   const startAction = useCallback(
     (action: FileAction, file: ExportFile) => {
+      // The keyboard of the Library's search field would cover the menu or the dialog.
+      Keyboard.dismiss();
       setPrompt(action === 'share' ? null : { action, file });
       if (action === 'share') void runExclusively(shareExportFile(file), 'The file could not be shared.');
     },

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
+import { Keyboard } from 'react-native';
 
 import { setUpTestServices } from '../support/create-test-services';
 import { renderApp } from '../support/render-app';
@@ -85,6 +86,25 @@ describe('Library', () => {
 
     expect(listRowLabels()).toHaveLength(2);
     expect(await services.files.getInfo(file.path)).not.toBeNull();
+  });
+
+  it('closes the keyboard before it shows a prompt', async () => {
+    await renderLibrary();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    startRowAction('delete');
+
+    await screen.findByText('Delete this file?');
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  });
+
+  it('hides the screen from screen readers behind a dialog', async () => {
+    await renderLibrary();
+
+    startRowAction('delete');
+
+    await screen.findByText('Delete this file?');
+    expect(listRowLabels()).toEqual([]);
   });
 
   it('hides an open dialog behind an incoming share', async () => {

@@ -1,6 +1,7 @@
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { useTheme } from '../../contexts/theme-context';
+import { getSelectionProps } from '../../styles/text-selection';
 import { AppText, MAX_FONT_SCALE } from '../AppText';
 
 interface TextFieldProps extends Omit<TextInputProps, 'value'> {
@@ -22,7 +23,7 @@ export function TextField({ label, error, ...inputProps }: TextFieldProps) {
         autoFocus
         selectTextOnFocus
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
+        {...getSelectionProps(colors)}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         enterKeyHint="done"
         className={`min-h-[48px] rounded-xl border bg-background px-3.5 font-inter text-[15px] text-text ${error === null ? 'border-accent' : 'border-danger'}`}

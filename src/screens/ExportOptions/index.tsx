@@ -1,4 +1,4 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -27,31 +27,33 @@ export function ExportOptionsScreen() {
 
   return (
     <Screen hasBottomBar>
-      <ScreenHeader title="Export" />
-      <ScrollView contentContainerClassName="gap-5 px-6 pb-6 pt-4">
-        <SegmentedControl
-          label="Format"
-          segments={FORMAT_SEGMENTS}
-          value={options.format}
-          onChange={(format) => changeOptions({ format })}
+      <View aria-hidden={openSheetName !== null} collapsable={false} className="flex-1">
+        <ScreenHeader title="Export" />
+        <ScrollView contentContainerClassName="gap-5 px-6 pb-6 pt-4">
+          <SegmentedControl
+            label="Format"
+            segments={FORMAT_SEGMENTS}
+            value={options.format}
+            onChange={(format) => changeOptions({ format })}
+          />
+          {options.format === 'pdf' ? <PdfSections {...optionsProps} /> : <WebLookSection {...optionsProps} />}
+          <IncludeSection {...optionsProps} />
+          <MessagesSection
+            {...optionsProps}
+            selectionError={selectionError}
+            onOpenPeople={() => openSheet('people')}
+            onOpenDates={() => openSheet('dates')}
+          />
+          <RecordSection {...optionsProps} onReviewNumbers={() => openSheet('numbers')} />
+        </ScrollView>
+        <ExportBar
+          messageCount={viewModel.messageCount}
+          estimatedBytes={viewModel.estimatedBytes}
+          blockingError={viewModel.blockingError}
+          isLargeWebPage={viewModel.isLargeWebPage}
+          onExport={viewModel.startExport}
         />
-        {options.format === 'pdf' ? <PdfSections {...optionsProps} /> : <WebLookSection {...optionsProps} />}
-        <IncludeSection {...optionsProps} />
-        <MessagesSection
-          {...optionsProps}
-          selectionError={selectionError}
-          onOpenPeople={() => openSheet('people')}
-          onOpenDates={() => openSheet('dates')}
-        />
-        <RecordSection {...optionsProps} onReviewNumbers={() => openSheet('numbers')} />
-      </ScrollView>
-      <ExportBar
-        messageCount={viewModel.messageCount}
-        estimatedBytes={viewModel.estimatedBytes}
-        blockingError={viewModel.blockingError}
-        isLargeWebPage={viewModel.isLargeWebPage}
-        onExport={viewModel.startExport}
-      />
+      </View>
       {openSheetName === 'people' && <PeopleSheet {...optionsProps} onClose={closeSheet} />}
       {openSheetName === 'dates' && <DateRangeSheet {...optionsProps} onClose={closeSheet} />}
       {openSheetName === 'numbers' && <NumberReviewSheet {...optionsProps} onClose={closeSheet} />}

@@ -1,6 +1,7 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 
+import { ModalProvider } from '../../contexts/modal-context';
 import { NoticeProvider } from '../../contexts/notice-context';
 import { ThemeProvider } from '../../contexts/theme-context';
 import { AppErrorBoundary } from './AppErrorBoundary';
@@ -17,7 +18,9 @@ export function RootLayout() {
         <ThemeProvider>
           <NoticeProvider>
             <AppErrorBoundary>
-              <RootNavigator />
+              <ModalProvider>
+                <RootNavigator />
+              </ModalProvider>
             </AppErrorBoundary>
           </NoticeProvider>
         </ThemeProvider>
