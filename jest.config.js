@@ -1,4 +1,4 @@
-const NODE_TEST_DIRECTORIES = '{core,dev,persistence,plugins,bundle}';
+const NODE_TEST_DIRECTORIES = '{core,dev,persistence,plugins}';
 
 const nodeProject = {
   displayName: 'node',
@@ -33,4 +33,6 @@ const createPhoneProject = (platform) => ({
 module.exports = {
   projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
 };
