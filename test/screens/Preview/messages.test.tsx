@@ -31,6 +31,15 @@ describe('messages', () => {
     expect(await screen.findByText('Hello')).toHaveStyle({ writingDirection: 'ltr', fontFamily: 'Inter_400Regular' });
   });
 
+  it.each([
+    ['beside a short text', 'Hello', { marginLeft: 'auto' }],
+    ['below a long text', 'Shall we meet at the tram stop at half past six?', { alignSelf: 'flex-end' }],
+  ] as const)('puts the time %s', async (_position, text, expectedStyle) => {
+    await renderLines([`15/03/2024, 14:05 - Ana: ${text}`]);
+
+    expect(screen.getByLabelText(/^Ana, 14:05/)).toHaveStyle(expectedStyle);
+  });
+
   it('opens web and mail links, and makes no other scheme a link', async () => {
     await renderLines(['15/03/2024, 14:05 - Ana: https://example.org/a ana@example.org tel:123 file:///a']);
 

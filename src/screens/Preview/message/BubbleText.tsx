@@ -16,6 +16,9 @@ const EMOJI_ONLY_PATTERN =
 
 const EMOJI_FONT_SIZE = 34;
 
+/** A text of one line up to this length has the time beside it. */
+const MAX_SHORT_TEXT_LENGTH = 26;
+
 function MessageBody() {
   const { colors } = useTheme();
   const { message, isOwn, textTone, mutedTone, highlight } = useBubble();
@@ -25,7 +28,7 @@ function MessageBody() {
   if (message.kind === 'deleted' || content.text === '') {
     const placeholder = message.kind === 'deleted' ? 'This message was deleted' : 'Content not included';
     return (
-      <View className="shrink grow flex-row items-center gap-1.5">
+      <View className="shrink flex-row items-center gap-1.5">
         <Icon name="ban-outline" size={16} color={mutedTone} />
         <ChatText
           content={content.text || placeholder}
@@ -46,24 +49,38 @@ function MessageBody() {
       linkColor={isOwn ? colors.onAccent : colors.link}
       fontSize={message.kind === 'text' && EMOJI_ONLY_PATTERN.test(content.text) ? EMOJI_FONT_SIZE : undefined}
       highlight={highlight}
-      className="shrink grow"
+      className="shrink"
     />
   );
 }
 
-/** The text or caption, then the time. They share a line when both fit. */
+/**
+ * `flex-wrap` cannot choose the layout: Yoga can wrap differently when it measures a bubble and when it lays it out, and
+ * the content then overflows.
+ */
+function getLayoutClassNames(body: string): { container: string; time: string } {
+  const isRightToLeft = getTextDirection(body) === 'rtl';
+  if (body.length > MAX_SHORT_TEXT_LENGTH || body.includes('\n')) {
+    return { container: '', time: isRightToLeft ? 'self-start' : 'self-end' };
+  }
+  return isRightToLeft
+    ? { container: 'flex-row-reverse items-end gap-x-2', time: 'mr-auto' }
+    : { container: 'flex-row items-end gap-x-2', time: 'ml-auto' };
+}
+
+/** The text or caption, then the time. */
 export function BubbleText() {
   const { clock } = useMessageContext();
   const { message, sender, mutedTone } = useBubble();
   const hasBody = message.media ? message.body !== '' : !message.pollOptions;
-  const directionClassName = hasBody && getTextDirection(message.body) === 'rtl' ? 'flex-row-reverse' : 'flex-row';
+  const layout = getLayoutClassNames(hasBody ? message.body : '');
   const paddingClassName = message.media || message.quote || message.pollOptions ? 'pb-0.5' : 'py-1';
   const timeText = `${message.isEdited ? 'Edited · ' : ''}${formatTime(message.sentAt, clock)}`;
 
   return (
-    <View className={`flex-wrap items-end justify-end gap-x-2 px-2 ${directionClassName} ${paddingClassName}`}>
+    <View className={`px-2 ${layout.container} ${paddingClassName}`}>
       {hasBody && <MessageBody />}
-      <AppText aria-label={`${sender.name}, ${timeText}`} variant="small" tone={mutedTone}>
+      <AppText aria-label={`${sender.name}, ${timeText}`} variant="small" tone={mutedTone} className={layout.time}>
         {timeText}
       </AppText>
     </View>
