@@ -1,6 +1,7 @@
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { useTheme } from '../../contexts/theme-context';
+import { getSelectionProps } from '../../styles/text-selection';
 import { MAX_FONT_SCALE } from '../AppText';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -24,7 +25,7 @@ export function SearchField({ label, value, onChangeText, className = '', ...inp
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
+        {...getSelectionProps(colors)}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"

@@ -1,4 +1,5 @@
 import { KeyboardAvoidingView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
@@ -20,6 +21,8 @@ import { usePreviewViewModel } from './use-preview-view-model';
 export function PreviewScreen() {
   const viewModel = usePreviewViewModel();
   const { search, sheet, openSheet, closeSheet } = viewModel;
+  // The keyboard covers the home bar, so the search bar's padding for it goes under the keyboard.
+  const keyboardOffset = -useSafeAreaInsets().bottom;
 
   return (
     <MessageContext value={viewModel.messageContext}>
@@ -27,7 +30,9 @@ export function PreviewScreen() {
         <KeyboardAvoidingView
           behavior="padding"
           enabled={search.isOpen}
+          keyboardVerticalOffset={keyboardOffset}
           aria-hidden={sheet !== null}
+          collapsable={false}
           className="flex-1"
         >
           {search.isOpen ? (
