@@ -1,9 +1,12 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
+import { createImportSource } from '../../dev/node/source-reader';
 import { setUpTestServices } from '../support/create-test-services';
+import { writeLargePageExport } from '../support/large-page-export';
 import { pauseMethod } from '../support/pause-method';
 import { renderApp } from '../support/render-app';
+import { renderChat } from '../support/render-chat';
 import { writeTranscriptSource } from '../support/transcript-source';
 
 const getServices = setUpTestServices();
@@ -52,6 +55,18 @@ describe('Export Options', () => {
     await openExportOptions();
 
     expect(screen.getByRole('radio', { name: 'Letter' })).toBeChecked();
+  });
+
+  it('warns about a web page above 200 MB without blocking it', async () => {
+    const directory = getServices().root.resolvePath('large');
+    writeLargePageExport(directory);
+    await renderChat(getServices(), createImportSource(directory));
+    await press('button', 'Export');
+
+    await press('radio', 'Web page');
+
+    expect(screen.getByText(/A page over 200 MB/)).toBeOnTheScreen();
+    expect(getExportButton()).toBeEnabled();
   });
 
   it('blocks the export when storage is low', async () => {

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { closeSheet, getButton } from '../e2e/support/controls';
 import { chooseDate, openExportOptions } from '../e2e/support/export-steps';
-import { test, writeSample } from '../e2e/support/fixtures';
+import { shareFiles, test, writeSample } from '../e2e/support/fixtures';
+import { writeLargePageExport } from '../support/large-page-export';
 import { saveScreenshot } from './save-screenshot';
 
 async function showMessagesSection(page: Page): Promise<void> {
@@ -61,4 +62,20 @@ test('failure', async ({ page }) => {
   await getButton(page, 'Export').click();
   await page.getByRole('button', { name: 'Try again' }).waitFor();
   await saveScreenshot(page, 'progress-failed');
+});
+
+test('a large web page without numbers, on a small phone', async ({ page }, testInfo) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await saveScreenshot(page, 'export-small');
+  await shareFiles(page, writeLargePageExport(testInfo.outputPath('large')));
+  await getButton(page, /200 messages/).waitFor();
+  await getButton(page, 'Export').click();
+  await page.getByRole('radio', { name: 'Web page' }).click();
+  await saveScreenshot(page, 'export-small-large-page');
+  await page.getByRole('switch', { name: 'Hide phone numbers' }).click();
+  await getButton(page, /^Review numbers/).click();
+  await saveScreenshot(page, 'export-small-no-numbers');
+  await closeSheet(page);
+  await getButton(page, /^Dates/).click();
+  await saveScreenshot(page, 'export-small-dates');
 });

@@ -19,7 +19,7 @@ interface SliderProps {
 }
 
 const THUMB_SIZE = 20;
-const SLIDER_STYLE = { flexGrow: 1, flexShrink: 1, height: 44 };
+const SLIDER_STYLE = { flex: 1, height: 44 };
 
 /** Fills the free width of a row. */
 export function Slider(props: SliderProps) {

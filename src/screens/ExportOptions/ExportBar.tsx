@@ -15,6 +15,8 @@ interface ExportBarProps {
   onExport(): void;
 }
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const LARGE_WEB_PAGE_WARNING = `A page over ${formatBytes(LARGE_WEB_PAGE_BYTES)} is slow to open and hard to send. Leave out photos or voice notes, or choose fewer dates.`;
 
 function describeLowStorage(estimatedBytes: number): string {
@@ -23,6 +25,7 @@ function describeLowStorage(estimatedBytes: number): string {
 }
 
 export function ExportBar({ messageCount, estimatedBytes, blockingError, isLargeWebPage, onExport }: ExportBarProps) {
+  const estimateText = `about ${formatBytes(estimatedBytes)}`.replaceAll(' ', NO_BREAK_SPACE);
   return (
     <BottomBar>
       {blockingError === 'storageFull' && <InlineAlert text={describeLowStorage(estimatedBytes)} />}
@@ -33,7 +36,7 @@ export function ExportBar({ messageCount, estimatedBytes, blockingError, isLarge
         ) : (
           <>
             <AppText variant="captionStrong">{formatCount(messageCount, 'message')}</AppText>
-            {` will be exported · about ${formatBytes(estimatedBytes)}`}
+            {` will be exported · ${estimateText}`}
           </>
         )}
       </AppText>

@@ -90,10 +90,10 @@ export function ElegantThumbnail() {
   return (
     <Page color="#FBF7EF">
       <Rect x={18} y={10} width={28} height={4} rx={1} fill="#3B3328" />
-      <Circle cx={WIDTH / 2} cy={20} r={1.5} fill="#B08D57" />
+      <Circle cx={WIDTH / 2} cy={20} r={1.5} fill="#8C2F39" />
       {createRange(3).map((index) => (
         <G key={index} transform={`translate(10 ${28 + index * 18})`}>
-          <Rect width={13} height={2.4} rx={1} fill="#B08D57" />
+          <Rect width={13} height={2.4} rx={1} fill="#8C2F39" />
           <Rect y={5} width={44} height={2} rx={1} fill="#D9D0BF" />
           <Rect y={9.5} width={36 - index * 6} height={2} rx={1} fill="#D9D0BF" />
         </G>
