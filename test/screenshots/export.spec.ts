@@ -68,7 +68,7 @@ test('a large web page without numbers, on a small phone', async ({ page }, test
   await page.setViewportSize({ width: 320, height: 568 });
   await saveScreenshot(page, 'export-small');
   await shareFiles(page, writeLargePageExport(testInfo.outputPath('large')));
-  await getButton(page, /200 messages/).waitFor();
+  await page.getByText('200 messages').filter({ visible: true }).waitFor();
   await getButton(page, 'Export').click();
   await page.getByRole('radio', { name: 'Web page' }).click();
   await saveScreenshot(page, 'export-small-large-page');
