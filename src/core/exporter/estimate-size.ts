@@ -30,7 +30,7 @@ const WEB_MODEL: SizeModel = {
   bytesPerCharacter: 1.3,
   fontBytesPerMessage: 10_000,
   maxFontBytes: 1_200_000,
-  photoFactor: 0.9 * BASE64_FACTOR,
+  photoFactor: BASE64_FACTOR,
   maxPhotoBytes: 400_000 * BASE64_FACTOR,
   stickerBytes: 50_000 * BASE64_FACTOR,
   voiceFactor: BASE64_FACTOR,

@@ -80,7 +80,11 @@ function interceptCalls(beforeCall: () => void): ExportServices {
 
 beforeAll(async () => {
   const photo = sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } });
-  await photo.jpeg().toFile(await root.prepareOutputPath(PHOTO_PATH));
+  // The metadata makes the export call the image encoder.
+  await photo
+    .withExif({ IFD0: { Artist: 'Ana' } })
+    .jpeg()
+    .toFile(await root.prepareOutputPath(PHOTO_PATH));
   await writeFile(await root.prepareOutputPath(VOICE_PATH), 'voice');
 });
 afterEach(() => files.delete(TEMPORARY_DIRECTORY));

@@ -4,6 +4,7 @@ import { readMediaMetadata } from '../../chat/media-metadata';
 import type { MediaFile } from '../../chat/model';
 import { getErrorCode } from '../../errors/app-error';
 import type { DocumentAttachment } from '../document/model';
+import { isPlainJpeg } from './plain-jpeg';
 import type { SafeHtml } from './safe-html';
 
 export interface EmbeddedImage extends EncodedImage {
@@ -27,13 +28,31 @@ export interface ImageLimits {
 
 export type MediaServices = Pick<CoreServices, 'files' | 'images'>;
 
+/** The messenger's own photos are smaller. Encoding a larger one again saves space. */
+const MAX_UNCHANGED_PHOTO_BYTES = 500_000;
+
+/** Returns null when the photo must be encoded again, to scale it down or to remove its metadata. */
+async function readUnchangedPhoto(
+  { files }: MediaServices,
+  file: MediaFile,
+  { format, maxEdgePx }: ImageEncodingOptions,
+): Promise<EncodedImage | null> {
+  if (format !== 'jpeg' || file.bytes > MAX_UNCHANGED_PHOTO_BYTES) return null;
+  const { widthPx, heightPx } = await readMediaMetadata(files, 'photo', file);
+  if (widthPx === null || heightPx === null || Math.max(widthPx, heightPx) > maxEdgePx) return null;
+  const bytes = await files.readRange(file.path, 0, file.bytes);
+  return isPlainJpeg(bytes) ? { base64: await files.readBase64(file.path), widthPx, heightPx } : null;
+}
+
 async function embedImage(
-  { images }: MediaServices,
+  services: MediaServices,
   file: MediaFile,
   options: ImageEncodingOptions,
 ): Promise<EmbeddedMedia> {
   try {
-    return { kind: 'image', format: options.format, ...(await images.encodeImage(file.path, options)) };
+    const unchangedImage = await readUnchangedPhoto(services, file, options);
+    const image = unchangedImage ?? (await services.images.encodeImage(file.path, options));
+    return { kind: 'image', format: options.format, ...image };
   } catch (error) {
     // The phone's encoder writes a temporary file, so a full disk would otherwise mark every photo as damaged.
     if (getErrorCode(error) === 'storageFull') throw error;
