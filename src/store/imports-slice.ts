@@ -28,3 +28,5 @@ const selectors = chatImportsAdapter.getSelectors((state: RootState) => state.im
 export const selectChatImports = selectors.selectAll;
 
 export const selectChatImport: (state: RootState, importId: string) => ChatImport | undefined = selectors.selectById;
+
+export const selectHasPendingSource = (state: RootState) => state.imports.pendingSources.length > 0;

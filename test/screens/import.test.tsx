@@ -58,6 +58,19 @@ it('keeps both chats when a second share arrives during an import', async () => 
   expect(await getServices().files.listNames('cache/imports')).toHaveLength(2);
 });
 
+it('still reports a failed import when a second share follows it', async () => {
+  const { pausedMethod, resume } = pauseMethod(getServices().sources, 'copyFile');
+  await renderApp(getServices());
+  share(writeTranscriptSource(getServices(), 'notes.txt', ['Milk']));
+  await waitFor(() => expect(pausedMethod).toHaveBeenCalled());
+
+  share(writeChat('Ben'));
+  resume();
+
+  expect(await screen.findByText('Not a chat export: notes.txt')).toBeOnTheScreen();
+  await screen.findByText(/Hello from Ben/);
+});
+
 it('explains a share that holds no file', async () => {
   await renderApp(getServices());
 

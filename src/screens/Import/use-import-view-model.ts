@@ -1,13 +1,15 @@
 import { useFocusEffect, useRouter } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import { useShowNotice } from '../../contexts/notice-context';
 import { useServices } from '../../contexts/services-context';
 import { getErrorCode, toAppError, type ErrorCode } from '../../core/errors/app-error';
+import { ERROR_TEXTS } from '../../core/errors/error-texts';
 import type { ImportProgress } from '../../core/importer/import-progress';
 import type { ImportSource } from '../../services/import-sources';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
 import { dequeueSource, runImport } from '../../store/import-thunks';
-import { sourceEnqueued } from '../../store/imports-slice';
+import { selectHasPendingSource, sourceEnqueued } from '../../store/imports-slice';
 
 export type ImportState =
   | { status: 'idle' }
@@ -25,8 +27,10 @@ function getSourceName(source: ImportSource): string {
 export function useImportViewModel() {
   const { picker } = useServices();
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const router = useRouter();
-  const hasPendingSource = useAppSelector(({ imports }) => imports.pendingSources.length > 0);
+  const showNotice = useShowNotice();
+  const hasPendingSource = useAppSelector(selectHasPendingSource);
   const [state, setState] = useState<ImportState>({ status: 'idle' });
   const controllerRef = useRef<AbortController | null>(null);
   const isPickerOpenRef = useRef(false);
@@ -45,9 +49,13 @@ export function useImportViewModel() {
       const { id } = await dispatch(runImport(source, { signal, onProgress }));
       setState({ status: 'finished', importId: id });
     } catch (error) {
-      setState(signal.aborted ? { status: 'idle' } : { status: 'failed', sourceName, errorCode: getErrorCode(error) });
+      if (signal.aborted) return setState({ status: 'idle' });
+      const errorCode = getErrorCode(error);
+      setState({ status: 'failed', sourceName, errorCode });
+      // The next import replaces the error card at once.
+      if (selectHasPendingSource(store.getState())) showNotice(`${ERROR_TEXTS[errorCode].title}: ${sourceName}`);
     }
-  }, [dispatch]);
+  }, [dispatch, store, showNotice]);
 
   // A share that arrives during an import waits for it. Both chats are kept, and the last one opens.
   useFocusEffect(
