@@ -8,3 +8,8 @@ export const TEMPORARY_DIRECTORY: StoragePath = 'cache/temporary';
 
 /** Holds finished exports and nothing else. */
 export const EXPORTS_DIRECTORY: StoragePath = 'documents/exports';
+
+/** Returns the text after the last `/` of `path`. */
+export function getLastSegment(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}

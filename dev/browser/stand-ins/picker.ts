@@ -1,3 +1,4 @@
+import { getLastSegment } from '../../../src/core/storage-paths';
 import type { ImportSource, IncomingShares, SourcePicker } from '../../../src/services/import-sources';
 import { INBOX_DIRECTORY } from '../protocol';
 import { server, uploadFile } from './client';
@@ -27,7 +28,7 @@ async function uploadSelection(input: HTMLInputElement): Promise<ImportSource> {
 
 async function createSampleSource(sampleId: string): Promise<ImportSource> {
   const uri = await server.writeSample(sampleId);
-  const name = uri.slice(uri.lastIndexOf('/') + 1);
+  const name = getLastSegment(uri);
   const info = await server.getInfo(uri);
   return info?.isDirectory
     ? { kind: 'directory', uri, name }

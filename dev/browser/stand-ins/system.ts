@@ -1,4 +1,5 @@
 import { version } from '../../../package.json';
+import { getLastSegment } from '../../../src/core/storage-paths';
 import type { KeyValueStore } from '../../../src/services/key-value-store';
 import type { BackgroundTasks, Device, LinkOpener, ShareSheet } from '../../../src/services/system';
 import { getServerUrl, server } from './client';
@@ -13,7 +14,7 @@ export const browserKeyValueStore: KeyValueStore = {
 /** Sharing downloads the file. */
 export const browserShareSheet: ShareSheet = {
   async shareFile(path) {
-    const download = path.slice(path.lastIndexOf('/') + 1);
+    const download = getLastSegment(path);
     Object.assign(document.createElement('a'), { href: getServerUrl('file', path), download }).click();
   },
 };

@@ -1,5 +1,5 @@
 import type { StoragePath } from '../../services/file-system';
-import { EXPORTS_DIRECTORY } from '../storage-paths';
+import { EXPORTS_DIRECTORY, getLastSegment } from '../storage-paths';
 import { FILE_EXTENSIONS, type ExportFile } from './export-file';
 
 /** At 4 UTF-8 bytes each, a name stays below the limit of 255 bytes. */
@@ -11,10 +11,6 @@ const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d) *(\.|$)/i;
 
 export function getExportDirectory(id: string): StoragePath {
   return `${EXPORTS_DIRECTORY}/${id}`;
-}
-
-function getFileName(path: StoragePath): string {
-  return path.slice(path.lastIndexOf('/') + 1);
 }
 
 function toSafeBaseName(title: string): string {
@@ -36,7 +32,7 @@ export function createExportPath(
   libraryFiles: readonly ExportFile[],
 ): StoragePath {
   const otherFiles = libraryFiles.filter((file) => file.id !== id);
-  const usedNames = new Set(otherFiles.map((file) => getFileName(file.path).toLowerCase()));
+  const usedNames = new Set(otherFiles.map((file) => getLastSegment(file.path).toLowerCase()));
   const baseName = toSafeBaseName(title);
 
   let fileName = baseName + FILE_EXTENSIONS[format];

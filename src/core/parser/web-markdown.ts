@@ -1,4 +1,5 @@
 import type { Message, Quote } from '../chat/model';
+import { getLastSegment } from '../storage-paths';
 import { forEachBatch } from '../tasks/batches';
 import type { FindFile } from './common-content';
 import { toAsciiDigits } from './digits';
@@ -54,7 +55,7 @@ async function groupRecordsByKey(markdown: string, signal: AbortSignal): Promise
 function attachMedia({ media }: Message, mediaPath: string, findFile: FindFile): void {
   if (!media) return;
   media.file = findFile(mediaPath);
-  media.fileName ??= mediaPath.slice(mediaPath.lastIndexOf('/') + 1);
+  media.fileName ??= getLastSegment(mediaPath);
   if (media.type === 'unknown') media.type = getMediaType(mediaPath);
 }
 
