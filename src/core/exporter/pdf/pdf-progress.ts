@@ -1,6 +1,7 @@
 import type { Task } from '../../tasks/task';
 import type { ExportDocument } from '../document/model';
 import type { ExportProgress } from '../export-progress';
+import { createProgressReporter } from '../progress-reporter';
 
 /** Embedding one file takes about as long as printing this many messages. */
 const MEDIA_WEIGHT = 40;
@@ -14,35 +15,22 @@ export interface PdfProgress {
   complete(): void;
 }
 
-/** Embedding and printing alternate, so the stage stays `embedding` until the last file is embedded. */
-export function createPdfProgress(exportDocument: ExportDocument, task: Task<ExportProgress>): PdfProgress {
-  const { entries, summary, recordDetails } = exportDocument;
-  const mediaCount = entries.filter((entry) => entry.type === 'message' && entry.attachment?.file).length;
-  const totalWork = mediaCount * MEDIA_WEIGHT + summary.messageCount + (recordDetails?.attachments.length ?? 0);
-  let embeddedCount = 0;
-  let printedCount = 0;
+export function createPdfProgress({ entries, recordDetails }: ExportDocument, task: Task<ExportProgress>): PdfProgress {
+  let isComplete = false;
+  const reportProgress = createProgressReporter(
+    entries,
+    (progress) =>
+      task.onProgress({ ...progress, fraction: isComplete ? 1 : progress.fraction * (1 - FINISHING_SHARE) }),
+    { mediaWeight: MEDIA_WEIGHT, extraItemCount: recordDetails?.attachments.length },
+  );
 
-  function reportProgress(isComplete = false): void {
-    const workFraction = (embeddedCount * MEDIA_WEIGHT + printedCount) / totalWork;
-    const fraction = isComplete ? 1 : workFraction * (1 - FINISHING_SHARE);
-    const totalCount = summary.messageCount;
-    task.onProgress(
-      embeddedCount < mediaCount
-        ? { stage: 'embedding', fraction, completedCount: embeddedCount, totalCount: mediaCount }
-        : { stage: 'rendering', fraction, completedCount: Math.min(printedCount, totalCount), totalCount },
-    );
-  }
-
-  reportProgress();
+  reportProgress(0, 0);
   return {
-    addEmbeddedMedia() {
-      embeddedCount += 1;
-      reportProgress();
+    addEmbeddedMedia: () => reportProgress(0, 1),
+    addPrintedItems: (itemCount) => reportProgress(itemCount, 0),
+    complete() {
+      isComplete = true;
+      reportProgress(0, 0);
     },
-    addPrintedItems(itemCount) {
-      printedCount += itemCount;
-      reportProgress();
-    },
-    complete: () => reportProgress(true),
   };
 }

@@ -10,8 +10,8 @@ import {
   renderRecordAttachmentHeader,
   renderRecordFacts,
 } from '../html/templates/record-details';
+import type { ProgressReporter } from '../progress-reporter';
 import { RECORD_DETAILS_ID } from './page-navigation';
-import type { ProgressReporter } from './page-progress';
 import type { PageSection } from './page-sections';
 import type { PageWriter } from './page-writer';
 import { openAudioData, renderVoicePlayer, writeVoiceMessage } from './voice-note';

@@ -6,16 +6,19 @@ import type { ExportProgress } from '../export-progress';
 import { html, SafeHtml } from '../html/safe-html';
 import { createTemplateContext } from '../html/template-context';
 import { renderRowHeader } from '../html/templates/row';
+import { createProgressReporter } from '../progress-reporter';
 import { LOOKS } from './looks/looks';
 import { renderPageFontCss } from './page-fonts';
 import { renderPageHead } from './page-head';
 import { renderMonthIndex, renderToolbar } from './page-navigation';
-import { createProgressReporter } from './page-progress';
 import { PAGE_SCRIPT } from './page-script.generated';
 import { createAnchorIds, splitIntoSections, type PageSection } from './page-sections';
 import { renderPageFooter, renderPageSummary } from './page-summary';
 import { PageWriter } from './page-writer';
 import { writeMessageSections, writeRecordDetails, type PageOutput } from './write-sections';
+
+/** Embedding one file takes about as long as rendering this many messages. */
+const MEDIA_WEIGHT = 500;
 
 /** The script precedes the messages, so that it works while a large page is still loading. */
 async function writeBody(output: PageOutput, exportDocument: ExportDocument, sections: PageSection[]): Promise<void> {
@@ -46,7 +49,7 @@ export async function writeWebPage(
   const look = LOOKS[options.webLook];
   const context = createTemplateContext(exportDocument, look.arrangement, createAnchorIds(entries));
   const sections = await splitIntoSections(entries, signal);
-  const reportProgress = createProgressReporter(entries, task);
+  const reportProgress = createProgressReporter(entries, task.onProgress, { mediaWeight: MEDIA_WEIGHT });
   reportProgress(0, 0);
 
   const fileWriter = await services.files.openWriter(outputPath);
