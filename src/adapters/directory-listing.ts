@@ -35,8 +35,11 @@ export async function listChildren(directoryUri: string): Promise<DirectoryChild
   }));
 }
 
-export async function listFilesRecursively(directoryUri: string, maxFileCount = Infinity): Promise<ListedFile[]> {
-  const { signal } = createSilentTask();
+export async function listFilesRecursively(
+  directoryUri: string,
+  maxFileCount = Infinity,
+  signal = createSilentTask().signal,
+): Promise<ListedFile[]> {
   const files: ListedFile[] = [];
   const pendingDirectories = [{ uri: directoryUri, prefix: '' }];
   for (const directory of pendingDirectories) {

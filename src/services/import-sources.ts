@@ -12,11 +12,17 @@ export interface SourceFile {
 /** What the user picked or shared: a zip, a transcript, a transcript with its media, or a directory. */
 export type ImportSource = { kind: 'files'; files: SourceFile[] } | { kind: 'directory'; uri: string; name: string };
 
-/** Reads import sources. It never changes or moves the user's original. */
+/**
+ * Reads import sources. It never changes or moves the user's original. Where a call can take long, it rejects with the
+ * code `cancelled` once `signal` is aborted.
+ */
 export interface SourceReader {
-  /** Returns the files at any depth, and stops listing after `maxFileCount` files. */
-  listDirectory(uri: string, maxFileCount: number): Promise<SourceFile[]>;
-  copyFile(file: SourceFile, destination: StoragePath): Promise<void>;
+  /**
+   * Returns the files at any depth, and stops listing after `maxFileCount` files. A reader that must copy a directory to
+   * list it rejects with an `AppError` when the copy exceeds an import limit.
+   */
+  listDirectory(uri: string, maxFileCount: number, signal?: AbortSignal): Promise<SourceFile[]>;
+  copyFile(file: SourceFile, destination: StoragePath, signal?: AbortSignal): Promise<void>;
   /** Deletes the copies of `source` that the system made for the app. */
   releaseSource(source: ImportSource): Promise<void>;
   /** Deletes the system's copies from earlier launches, except those of a share that has not been imported yet. */

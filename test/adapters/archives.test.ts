@@ -1,6 +1,7 @@
 import { cancel, listContents, subscribe, unzip } from 'react-native-zip-archive';
 
 import { nativeArchives as archives } from '../../src/adapters/archives';
+import { flushPromises } from '../support/flush-promises';
 
 jest.mock('react-native-zip-archive', () => ({
   cancel: jest.fn(),
@@ -53,7 +54,7 @@ it('rejects a cancelled extraction only after the native thread has stopped', as
   const extraction = extractArchive(controller.signal).catch(onRejected);
 
   controller.abort();
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  await flushPromises();
   expect(cancel).toHaveBeenCalled();
   expect(onRejected).not.toHaveBeenCalled();
   stopNativeThread();

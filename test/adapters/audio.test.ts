@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { nativeAudio } from '../../src/adapters/audio';
 import type { PlaybackStatus } from '../../src/services/audio';
+import { flushPromises } from '../support/flush-promises';
 
 const mockPlayer = {
   play: jest.fn(),
@@ -14,8 +15,6 @@ const mockPlayer = {
 };
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: () => mockPlayer, setAudioModeAsync: jest.fn() }));
-
-const flushPromises = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 function createPlayer(uri = 'file:///voice.opus') {
   const statuses: PlaybackStatus[] = [];

@@ -2,6 +2,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import BackgroundService from 'react-native-background-actions';
 
 import { nativeBackgroundTasks } from '../../src/adapters/background-tasks';
+import { flushPromises } from '../support/flush-promises';
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),
@@ -10,7 +11,6 @@ jest.mock('expo-keep-awake', () => ({
 jest.mock('react-native-background-actions', () => ({ start: jest.fn() }));
 
 const startService = jest.mocked(BackgroundService.start);
-const flushPromises = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 function startTask() {
   let finish = () => {};

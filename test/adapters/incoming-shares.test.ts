@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { resolveUri } from '../../src/adapters/file-uris';
 import { createIncomingShares } from '../../src/adapters/incoming-shares';
 import type { SourceFile } from '../../src/services/import-sources';
+import { flushPromises } from '../support/flush-promises';
 import { clearNativeFiles, writeNativeFile } from '../support/native-files';
 
 const SHARE_URL = 'chatfolio://expo-sharing';
@@ -56,8 +57,6 @@ function subscribeToShares(incomingShares = createIncomingShares()) {
   const unsubscribe = incomingShares.subscribe((source) => source.kind === 'files' && shares.push(source.files));
   return { shares, unsubscribe };
 }
-
-const flushPromises = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 beforeEach(() => {
   Object.assign(mockSystem, { payloads: [], linkingUrl: null, urlListeners: new Set() });

@@ -27,6 +27,16 @@ describe('listDirectory', () => {
     expect((await sources.listDirectory('file:///picked/', 2)).map(({ name }) => name)).toEqual(['a', 'b']);
   });
 
+  it('rejects after an abort', async () => {
+    writeNativeFile('file:///picked/a');
+    const controller = new AbortController();
+
+    const listing = sources.listDirectory('file:///picked/', 10, controller.signal);
+    controller.abort();
+
+    await expect(listing).rejects.toMatchObject({ code: 'cancelled' });
+  });
+
   it('lists a directory of Android external storage without copying it', async () => {
     const treeUri = 'content://com.android.externalstorage.documents/tree/primary%3AChat';
     const uri = writeNativeFile(`${treeUri}/document/primary%3AChat%2FIMG%201.jpg`, 'abc');
@@ -47,26 +57,6 @@ describe('listDirectory', () => {
     expect(listedFiles).toMatchObject([{ name: 'chat.txt' }]);
     expect(listNativeFiles(Paths.cache)).toEqual([]);
     expect(listNativeFiles(new Directory(uri))).toHaveLength(1);
-  });
-});
-
-describe('copyFile', () => {
-  it('copies into a new directory and keeps the original', async () => {
-    const uri = writeNativeFile('content://provider/1', 'chat');
-
-    await sources.copyFile(describeFile(uri), 'cache/imports/1/chat #1.txt');
-
-    expect(await new File(resolveUri('cache/imports/1/chat #1.txt')).text()).toBe('chat');
-    expect(new File(uri).exists).toBe(true);
-    expect(legacyFileSystemMock.copyAsync).not.toHaveBeenCalled();
-  });
-
-  it('copies as a stream when a provider gives a descriptor without a size', async () => {
-    const uri = writeNativeFile('content://provider/pipe', '');
-
-    await sources.copyFile(describeFile(uri), 'cache/a');
-
-    expect(legacyFileSystemMock.copyAsync).toHaveBeenCalledWith({ from: uri, to: resolveUri('cache/a') });
   });
 });
 

@@ -22,6 +22,7 @@ export const legacyFileSystemMock = {
   deleteAsync: async (uri: string) => new Directory(uri).delete(),
   getInfoAsync: async (uri: string) => ({ exists: new Directory(uri).exists, modificationTime: 1_700_000_000.5 }),
   copyAsync: jest.fn(),
+  getFreeDiskStorageAsync: jest.fn(),
   StorageAccessFramework: {
     readDirectoryAsync: jest.fn(),
   },

@@ -11,13 +11,17 @@ function rejectAsUnreadable(error: unknown): never {
 }
 
 /** Returns the files of `source`, each with a `name` that is a safe relative path. */
-export async function listSourceFiles(sources: SourceReader, source: ImportSource): Promise<SourceFile[]> {
+export async function listSourceFiles(
+  sources: SourceReader,
+  source: ImportSource,
+  signal: AbortSignal,
+): Promise<SourceFile[]> {
   if (source.kind === 'files') {
     if (source.files.length === 0) throw new AppError('shareWithoutFile', 'source.files is empty');
     assertFileCount(source.files.length);
     return source.files.map((file) => ({ ...file, name: toSafeFileName(file.name) }));
   }
-  const files = await sources.listDirectory(source.uri, MAX_FILE_COUNT + 1).catch(rejectAsUnreadable);
+  const files = await sources.listDirectory(source.uri, MAX_FILE_COUNT + 1, signal).catch(rejectAsUnreadable);
   assertFileCount(files.length);
   return files
     .filter(({ name }) => !isMetadataPath(name))
@@ -34,7 +38,7 @@ export async function copyFiles(
   await assertFreeSpace(files, sumBytes(sourceFiles));
   for (const [index, file] of sourceFiles.entries()) {
     await yieldToUi(signal);
-    await sources.copyFile(file, getDestination(file)).catch(rejectAsUnreadable);
+    await sources.copyFile(file, getDestination(file), signal).catch(rejectAsUnreadable);
     onProgress(index + 1);
   }
 }

@@ -1,5 +1,6 @@
 import type { FileSystem } from '../../services/file-system';
 import { AppError } from '../errors/app-error';
+import { isTranscriptName, listTranscriptCandidates } from './export-paths';
 
 export const MAX_TRANSCRIPT_BYTES = 100 * 1024 * 1024;
 export const MAX_FILE_COUNT = 200_000;
@@ -7,6 +8,16 @@ export const MAX_FILE_COUNT = 200_000;
 export function assertTranscriptSize(bytes: number): void {
   if (bytes > MAX_TRANSCRIPT_BYTES) {
     throw new AppError('transcriptTooLarge', `transcript bytes ${bytes} exceed ${MAX_TRANSCRIPT_BYTES}`);
+  }
+}
+
+/** Checks the text files that are named as a chat. Another large text file can be an attachment. */
+export function assertNamedTranscriptSizes<Entry extends { bytes: number | null }>(
+  entries: readonly Entry[],
+  getPath: (entry: Entry) => string,
+): void {
+  for (const entry of listTranscriptCandidates(entries, getPath)) {
+    if (isTranscriptName(getPath(entry))) assertTranscriptSize(entry.bytes ?? 0);
   }
 }
 

@@ -14,7 +14,7 @@ import {
 } from './export-paths';
 import { extractArchive, hasZipSignature } from './extract-archive';
 import type { ImportProgress } from './import-progress';
-import { assertTranscriptSize } from './limits';
+import { assertNamedTranscriptSizes, assertTranscriptSize } from './limits';
 import { selectLikeliestText, selectTranscript } from './select-transcript';
 import type { ImportManifest } from './work-directory';
 
@@ -94,6 +94,7 @@ async function unpackFiles(context: UnpackContext, sourceFiles: SourceFile[], so
   const textNames = new Set(textFiles.map(({ name }) => name));
   if (textNames.size < textFiles.length) throw new AppError('transcriptAmbiguous', 'two text files have one name');
   if (textFiles.length === 1) assertTranscriptSize(textFiles[0]?.bytes ?? 0);
+  assertNamedTranscriptSizes(textFiles, ({ name }) => name);
   await copyToContent(textFiles, false);
 
   const textEntries = await listContent(context);
@@ -125,7 +126,7 @@ async function unpackFiles(context: UnpackContext, sourceFiles: SourceFile[], so
 /** Fills the content directory from `source`, and finds the transcript in it. */
 export async function unpackSource(context: UnpackContext, source: ImportSource): Promise<UnpackedExport> {
   context.onProgress({ stage: 'copying', fraction: 0, lineCount: 0, mediaCount: 0 });
-  const sourceFiles = await listSourceFiles(context.sources, source);
+  const sourceFiles = await listSourceFiles(context.sources, source, context.signal);
   const [firstFile] = sourceFiles;
   const isSingleFile = firstFile && source.kind === 'files' && sourceFiles.length === 1;
   return isSingleFile ? unpackFile(context, firstFile) : unpackFiles(context, sourceFiles, source);
