@@ -5,6 +5,7 @@ import { throwIfCancelled, yieldToUi, type Task } from '../tasks/task';
 import { buildExportDocument, type DocumentRequest } from './document/build-export-document';
 import type { ExportDocument } from './document/model';
 import { selectMessages, throwIfSelectionInvalid } from './document/select-messages';
+import { prepareSystemLineFilter } from './document/system-line-filter';
 import { estimateExportBytes, isStorageLow } from './estimate-size';
 import type { ExportProgress } from './export-progress';
 import { writeWebPage } from './web/write-web-page';
@@ -45,6 +46,7 @@ async function checkPreconditions(
   { chat, options }: ExportRequest,
   signal: AbortSignal,
 ): Promise<void> {
+  if (options.participantIds !== null) await prepareSystemLineFilter(chat, signal);
   const messages = selectMessages(chat, options);
   throwIfSelectionInvalid(options, messages.length);
   await yieldToUi(signal);

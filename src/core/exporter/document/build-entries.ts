@@ -5,7 +5,7 @@ import type { DocumentContext } from './document-context';
 import type { DocumentEntry } from './model';
 
 /** A batch ends after this much text, counting `MESSAGE_WEIGHT` characters for each message in addition to its body. */
-const BATCH_WEIGHT = 50_000;
+const BATCH_WEIGHT = 10_000;
 const MESSAGE_WEIGHT = 50;
 
 function appendGap(entries: DocumentEntry[]): void {

@@ -22,7 +22,8 @@ function classifyNames(participants: readonly Participant[], { preferences, excl
   const isExcludedByName = new Map<string, boolean>();
   for (const participant of participants) {
     const isExcluded = excludedIds.has(participant.id);
-    for (const name of [participant.displayName, getParticipantName(preferences, participant)].map(getBareName)) {
+    const names = [participant.displayName, getParticipantName(preferences, participant)];
+    for (const name of new Set(names.map(getBareName))) {
       const givenName = GIVEN_NAME_PATTERN.exec(name)?.[0];
       if (isExcluded && givenName && !isExcludedByName.has(givenName)) isExcludedByName.set(givenName, true);
       for (const spelling of listSpellings(name)) {

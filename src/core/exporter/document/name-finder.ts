@@ -31,7 +31,9 @@ export function createNameFinder<Value>(
   const entriesByKey = new Map<string, [name: string, value: Value][]>();
   for (const entry of [...valuesByName].sort(([first], [second]) => second.length - first.length)) {
     const key = entry[0].slice(0, KEY_LENGTH);
-    entriesByKey.set(key, [...(entriesByKey.get(key) ?? []), entry]);
+    const entries = entriesByKey.get(key) ?? [];
+    entries.push(entry);
+    entriesByKey.set(key, entries);
   }
 
   function matchName(text: string, start: number, key: string): NameMatch<Value> | undefined {

@@ -51,9 +51,10 @@ export function createParticipantIndex(
   participants: readonly Participant[],
   getName: (participant: Participant) => string = ({ displayName }) => displayName,
 ): ParticipantIndex {
+  const renamedParticipants = participants.filter((participant) => getName(participant) !== participant.displayName);
   const numbers = [
     ...participants.flatMap((participant) => listNumbersInName(participant, participant.displayName)),
-    ...participants.flatMap((participant) => listNumbersInName(participant, getName(participant))),
+    ...renamedParticipants.flatMap((participant) => listNumbersInName(participant, getName(participant))),
   ];
   const senderNumbers = createSenderNumberIndex(numbers);
   const participantsByName = indexByName(participants);

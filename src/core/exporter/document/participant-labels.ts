@@ -30,9 +30,9 @@ export function createLabelGetter(settings: LabelSettings): (participant: Partic
 
   function createHiddenLabel(participant: Participant, index: number): string {
     const name = getParticipantName(preferences, participant);
-    const redactedName = hideNumbersInName(name, participantIndex);
     const hasAlias = name !== participant.displayName && !excludedIds.has(participant.id);
-    return hasAlias && !isEntirelyHidden(redactedName) ? redactedName : `Participant ${index + 1}`;
+    const alias = hasAlias ? hideNumbersInName(name, participantIndex) : null;
+    return alias === null || isEntirelyHidden(alias) ? `Participant ${index + 1}` : alias;
   }
 
   const hiddenParticipants = hideNumbers ? participantIndex.numberedParticipants : [];

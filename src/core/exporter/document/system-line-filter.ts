@@ -1,5 +1,6 @@
 import { getFormattedText } from '../../chat/formatted-text';
 import type { Chat, Message } from '../../chat/model';
+import { yieldToUi } from '../../tasks/task';
 import { continuesName } from './name-finder';
 import { createParticipantIndex, type ParticipantIndex } from './participant-index';
 import { findPhoneNumbers } from './phone-numbers/find-phone-numbers';
@@ -55,16 +56,31 @@ function listNamedParticipantIds(message: Message, participantIndex: Participant
   return actor ? [...ids, actor.id] : ids;
 }
 
+function getNamedParticipantIds(message: Message, cache: ChatCache): NamedParticipantIds {
+  let namedIds = cache.namedIdsByMessage.get(message);
+  if (namedIds === undefined) {
+    namedIds = listNamedParticipantIds(message, cache.participantIndex);
+    cache.namedIdsByMessage.set(message, namedIds);
+  }
+  return namedIds;
+}
+
+/** Fills the cache in batches. Without this call, the first filter that excludes a participant fills it in one block. */
+export async function prepareSystemLineFilter(chat: Chat, signal: AbortSignal): Promise<void> {
+  const cache = getChatCache(chat);
+  for (const message of chat.messages) {
+    if (message.senderId !== null) continue;
+    await yieldToUi(signal);
+    getNamedParticipantIds(message, cache);
+  }
+}
+
 /** Returns a test that is true for a system line that reveals nothing about anyone in `excludedIds`. */
 export function createSystemLineFilter(chat: Chat, excludedIds: ReadonlySet<string>): (message: Message) => boolean {
   if (excludedIds.size === 0) return () => true;
-  const { participantIndex, namedIdsByMessage } = getChatCache(chat);
+  const cache = getChatCache(chat);
   return (message) => {
-    let namedIds = namedIdsByMessage.get(message);
-    if (namedIds === undefined) {
-      namedIds = listNamedParticipantIds(message, participantIndex);
-      namedIdsByMessage.set(message, namedIds);
-    }
+    const namedIds = getNamedParticipantIds(message, cache);
     return namedIds !== null && !namedIds.some((id) => excludedIds.has(id));
   };
 }

@@ -1,5 +1,6 @@
 import type { Chat } from '../../../../src/core/chat/model';
 import { getSelectionError, selectMessages } from '../../../../src/core/exporter/document/select-messages';
+import { prepareSystemLineFilter } from '../../../../src/core/exporter/document/system-line-filter';
 import type { ExportOptions } from '../../../../src/core/exporter/export-options';
 import { buildChat } from '../../../support/build-chat';
 import { buildOptions } from '../../../support/build-document';
@@ -81,6 +82,16 @@ describe('people and system lines', () => {
 
     expect(selectIndexes(chat, { participantIds: ['Ana'] })).toEqual([0, 1]);
     expect(selectIndexes(chat, { participantIds: ['Bram'] })).toEqual([2]);
+  });
+
+  it('does not read a system line again after prepareSystemLineFilter', async () => {
+    const chat = buildChat([{ kind: 'system', body: 'Ana left' }, { senderId: 'Ana' }, { senderId: 'Bram' }]);
+    await prepareSystemLineFilter(chat, new AbortController().signal);
+    const readBody = jest.fn(() => 'Ana left');
+    Object.defineProperty(chat.messages[0], 'body', { get: readBody });
+
+    expect(selectIndexes(chat, { participantIds: ['Bram'] })).toEqual([2]);
+    expect(readBody).not.toHaveBeenCalled();
   });
 });
 

@@ -43,15 +43,13 @@ function matchSenderNumber(
   startIndex: number,
   findSenderNumber: (digits: string) => SenderNumber | undefined,
 ): GroupSequence | null {
-  let longestMatch: GroupSequence | null = null;
-  for (let endIndex = startIndex + 1; endIndex <= run.length; endIndex += 1) {
-    const groups = run.slice(startIndex, endIndex);
-    const digitCount = countDigits(groups);
-    if (digitCount > MAX_SENDER_DIGIT_COUNT) break;
-    const senderNumber = digitCount >= MIN_DIGIT_COUNT ? findSenderNumber(joinDigits(groups)) : undefined;
-    if (senderNumber) longestMatch = { groups, senderNumber };
+  const groups = run.slice(startIndex, startIndex + MAX_SENDER_DIGIT_COUNT);
+  for (let digitCount = countDigits(groups); digitCount >= MIN_DIGIT_COUNT;) {
+    const senderNumber = digitCount <= MAX_SENDER_DIGIT_COUNT ? findSenderNumber(joinDigits(groups)) : undefined;
+    if (senderNumber) return { groups, senderNumber };
+    digitCount -= groups.pop()?.digits.length ?? 0;
   }
-  return longestMatch;
+  return null;
 }
 
 function splitAtSenderNumbers(run: DigitGroup[], senderNumbers: SenderNumberIndex): GroupSequence[] {
