@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import type { AdsProvider, BannerSlot } from '../../src/services/ads';
 import { simulateRequest, type VendorBehavior } from './vendor-behavior';
 
-export interface FakeAdsProvider extends AdsProvider {
+interface FakeAdsProvider extends AdsProvider {
   calls: BannerSlot[];
 }
 

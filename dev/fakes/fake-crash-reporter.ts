@@ -1,7 +1,7 @@
 import type { CrashReporter, ReportContext, ReportedError } from '../../src/services/crash-reporter';
 import { simulateRequest, type VendorBehavior } from './vendor-behavior';
 
-export interface FakeCrashReporter extends CrashReporter {
+interface FakeCrashReporter extends CrashReporter {
   calls: { error: ReportedError | null; context: ReportContext }[];
 }
 

@@ -55,8 +55,8 @@ function appendMessage({ options, people, timeline, messages }: ChatDraft, [spea
   const kind = getKind(speaker, details);
   const body = getExportedBody(typedBody, kind, index, options);
   const isWeb = options.platform === 'web';
-  const previous = messages.at(-1);
-  const canQuotePrevious = isWeb && previous?.sender && previous.body !== '';
+  const previousMessage = messages.at(-1);
+  const canQuotePrevious = isWeb && previousMessage?.sender && previousMessage.body !== '';
   messages.push({
     index,
     sentAt,
@@ -66,7 +66,7 @@ function appendMessage({ options, people, timeline, messages }: ChatDraft, [spea
     text: parseFormattedText(body).text,
     isEdited: !isWeb && details.isEdited === true,
     isForwarded: isWeb && details.isForwarded === true,
-    replyToIndex: details.isReply && canQuotePrevious ? previous.index : null,
+    replyToIndex: details.isReply && canQuotePrevious ? previousMessage.index : null,
     media: describeMedia(details, { sentAt, index }, options),
     photo: details.photo ?? null,
     pollOptions: Object.entries(details.poll ?? {}).map(([label, votes]) => ({ label, votes: isWeb ? null : votes })),

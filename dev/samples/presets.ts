@@ -1,6 +1,6 @@
 import type { SampleOptions } from './model';
 
-export interface SamplePreset {
+interface SamplePreset {
   id: string;
   title: string;
   description: string;

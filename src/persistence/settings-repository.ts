@@ -19,7 +19,7 @@ const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 
-export interface SettingsRepository {
+interface SettingsRepository {
   /** Returns the device's defaults until the user changes a setting. */
   load(): Settings;
   save(settings: Settings): void;

@@ -50,12 +50,14 @@ it('refuses to hash a missing file', async () => {
   await expect(files.computeSha256('cache/missing')).rejects.toThrow('not a file');
 });
 
-it('describes a file, a directory and a missing path', async () => {
+it.each([
+  ['cache/directory/a', { isDirectory: false, bytes: 3, modifiedAtMs: expect.any(Number) }],
+  ['cache/directory', { isDirectory: true, bytes: 0, modifiedAtMs: 1700000000500 }],
+  ['cache/missing', null],
+])('describes %s', async (path, expectedInfo) => {
   writeFile('cache/directory/a', 'abc');
 
-  expect(await files.getInfo('cache/directory/a')).toMatchObject({ isDirectory: false, bytes: 3 });
-  expect(await files.getInfo('cache/directory')).toEqual({ isDirectory: true, bytes: 0, modifiedAtMs: 1700000000500 });
-  expect(await files.getInfo('cache/missing')).toBeNull();
+  expect(await files.getInfo(path)).toEqual(expectedInfo);
 });
 
 it('lists files at any depth with unescaped paths', async () => {
@@ -106,11 +108,15 @@ it('refuses to move a directory onto an existing one', async () => {
   await expect(files.move('cache/source', 'cache/destination')).rejects.toThrow('already exists');
 });
 
-it('deletes a file, a directory tree and a missing path', async () => {
+it.each([
+  ['cache/a', ['directory']],
+  ['cache/directory', ['a']],
+  ['cache/missing', ['a', 'directory']],
+])('deletes %s and nothing else', async (path, expectedNames) => {
   writeFile('cache/a');
   writeFile('cache/directory/nested/b');
 
-  for (const path of ['cache/a', 'cache/directory', 'cache/missing']) await files.delete(path);
+  await files.delete(path);
 
-  expect(await files.listNames('cache')).toEqual([]);
+  expect(await files.listNames('cache')).toEqual(expectedNames);
 });

@@ -12,7 +12,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => 'this-launch' }));
 jest.mock('expo-linking', () => ({ getLinkingURL: jest.fn() }));
 jest.mock('expo-sharing', () => ({ getSharedPayloads: jest.fn(), clearSharedPayloads: jest.fn() }));
 
-const describeFile = (uri: string) => ({ uri, name: 'chat.txt', bytes: null });
+const buildSourceFile = (uri: string) => ({ uri, name: 'chat.txt', bytes: null });
 
 beforeEach(() => {
   jest.resetAllMocks();
@@ -73,7 +73,7 @@ describe('releaseSource', () => {
   it('never deletes an original', async () => {
     const uri = writeNativeFile('file:///originals/chat.txt');
 
-    await sources.releaseSource({ kind: 'files', files: [describeFile(uri)] });
+    await sources.releaseSource({ kind: 'files', files: [buildSourceFile(uri)] });
     await sources.releaseSource({ kind: 'directory', uri: 'file:///originals/', name: 'originals' });
 
     expect(new File(uri).exists).toBe(true);

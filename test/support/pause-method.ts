@@ -4,9 +4,9 @@ type AsyncMethod = (...parameters: never[]) => Promise<unknown>;
 export function pauseMethod<Name extends string>(service: Record<Name, AsyncMethod>, methodName: Name) {
   const method = service[methodName];
   let resume = () => {};
-  const isResumed = new Promise<void>((resolve) => (resume = resolve));
+  const resumption = new Promise<void>((resolve) => (resume = resolve));
   const pausedMethod = jest.fn(async (...parameters: never[]) => {
-    await isResumed;
+    await resumption;
     return method(...parameters);
   });
   service[methodName] = pausedMethod;

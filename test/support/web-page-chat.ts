@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { MEDIA_FILES_DIRECTORY } from '../../dev/samples/media/create-media-content';
 import { createPhoto } from '../../dev/samples/media/photos';
 import { createSticker } from '../../dev/samples/media/stickers';
 import type { Chat, Media, MediaType } from '../../src/core/chat/model';
@@ -10,7 +11,7 @@ import { buildChat } from './build-chat';
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausenbergerdorff (upstairs neighbour)';
 
 export function readSampleFile(name: string): Buffer {
-  return readFileSync(path.join(__dirname, '../../dev/samples/media/files', name));
+  return readFileSync(path.join(MEDIA_FILES_DIRECTORY, name));
 }
 
 export async function writeMedia(
@@ -30,7 +31,7 @@ export async function writeMedia(
 export async function buildChatOfEveryKind(files: FileSystem): Promise<Chat> {
   const writePhoto = async (fileName: string, subject: 'city' | 'coast', isPortrait: boolean) =>
     writeMedia(files, 'photo', fileName, await createPhoto({ subject, light: 'sunset', isPortrait }, 1, 800));
-  const inApril = (minute: number) => `2024-04-02T18:${minute}:07`;
+  const getAprilTime = (minute: number) => `2024-04-02T18:${minute}:07`;
   return buildChat(
     [
       { senderId: null, body: 'Marta created group “Lisbon trip”' },
@@ -62,27 +63,31 @@ export async function buildChatOfEveryKind(files: FileSystem): Promise<Chat> {
           { label: 'Pizza', votes: 1 },
         ],
       },
-      { senderId: 'Jonas', sentAt: inApril(10), kind: 'deleted' },
-      { senderId: 'Jonas', sentAt: inApril(11), body: 'Tram 28 is closed\nuntil Monday', isForwarded: true },
-      { senderId: 'Theo', sentAt: inApril(12), media: await writePhoto('IMG-0002.jpg', 'coast', true) },
+      { senderId: 'Jonas', sentAt: getAprilTime(10), kind: 'deleted' },
+      { senderId: 'Jonas', sentAt: getAprilTime(11), body: 'Tram 28 is closed\nuntil Monday', isForwarded: true },
+      { senderId: 'Theo', sentAt: getAprilTime(12), media: await writePhoto('IMG-0002.jpg', 'coast', true) },
       {
         senderId: 'Theo',
-        sentAt: inApril(13),
+        sentAt: getAprilTime(13),
         media: await writeMedia(files, 'document', 'Booking confirmation.pdf', readSampleFile('document.pdf')),
       },
       {
         senderId: 'Marta',
-        sentAt: inApril(14),
+        sentAt: getAprilTime(14),
         media: await writeMedia(files, 'video', 'VID-0001.mp4', readSampleFile('video.mp4')),
       },
       {
         senderId: 'Marta',
-        sentAt: inApril(15),
+        sentAt: getAprilTime(15),
         body: 'The view from our window',
         media: { type: 'photo', fileName: 'IMG-0003.jpg', file: null },
       },
-      { senderId: LONG_NAME, sentAt: inApril(16), body: `N${'o'.repeat(120)}!` },
-      { senderId: 'Jonas', sentAt: inApril(17), body: 'ありがとう、また明日 · धन्यवाद · ขอบคุณ · Спасибо 👨‍👩‍👧 🇵🇹 1️⃣ ❤️' },
+      { senderId: LONG_NAME, sentAt: getAprilTime(16), body: `N${'o'.repeat(120)}!` },
+      {
+        senderId: 'Jonas',
+        sentAt: getAprilTime(17),
+        body: 'ありがとう、また明日 · धन्यवाद · ขอบคุณ · Спасибо 👨‍👩‍👧 🇵🇹 1️⃣ ❤️',
+      },
     ],
     { inferredOwnerId: 'Theo', hasSeconds: true },
   );

@@ -6,7 +6,7 @@ import { drawCity } from './draw-city';
 import { drawCoast, drawMountains, drawSky } from './draw-nature';
 import { PALETTES, type Canvas } from './canvas';
 
-const SUBJECT_PAINTERS = { city: drawCity, mountains: drawMountains, coast: drawCoast };
+const SUBJECT_RENDERERS = { city: drawCity, mountains: drawMountains, coast: drawCoast };
 const [LONG_EDGE, SHORT_EDGE] = [1200, 900];
 
 const EXIF_ROTATE_90_CLOCKWISE = 6;
@@ -27,7 +27,7 @@ function drawPhoto({ subject, light, isPortrait }: PhotoDescription, seed: numbe
   const canvas: Canvas = { width, height, sunX, random, palette: PALETTES[light] };
   const scale = edgePx / LONG_EDGE;
   const size = `width="${Math.round(width * scale)}" height="${Math.round(height * scale)}"`;
-  const content = drawSky(canvas) + SUBJECT_PAINTERS[subject](canvas);
+  const content = drawSky(canvas) + SUBJECT_RENDERERS[subject](canvas);
   return `<svg xmlns="http://www.w3.org/2000/svg" ${size} viewBox="0 0 ${width} ${height}">${content}</svg>`;
 }
 

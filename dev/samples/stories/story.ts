@@ -21,7 +21,7 @@ export interface LineDetails {
 export type Line = readonly [speaker: number | null, body: string, details?: LineDetails];
 
 export interface SmallTalk {
-  /** Short conversations that are cast at random. `{key}` stands for one of `variables[key]`. */
+  /** Short conversations whose speakers are assigned at random. `{key}` stands for one of `variables[key]`. */
   exchanges: readonly (readonly Line[])[];
   variables: Record<string, readonly string[]>;
 }

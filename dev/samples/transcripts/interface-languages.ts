@@ -2,7 +2,7 @@ import type { SampleOptions } from '../model';
 import type { TimeFields } from './time-fields';
 
 /** What the messenger itself writes into a transcript. */
-export interface InterfaceLanguage {
+interface InterfaceLanguage {
   locale: string;
   formatTimestamp(fields: TimeFields): string;
   /** Precedes the chat name in the name of the export. */

@@ -4,7 +4,7 @@ import { AppError } from '../errors/app-error';
 import { describeError } from './describe-error';
 
 /** The only caller of `CrashReporter`. Its methods never throw and never wait for the vendor. */
-export interface Reporter {
+interface Reporter {
   reportFailure(operation: ReportedOperation, error: unknown): void;
   reportSuccess(operation: ReportedOperation, metrics: ReportedMetrics): void;
 }
