@@ -21,6 +21,7 @@ describe('with hidden numbers', () => {
   const fragment = fc.oneof(
     { arbitrary: digit, weight: 3 },
     { arbitrary: fc.nat(9).map(String), weight: 3 },
+    { arbitrary: fc.constantFrom(...'⁷₃⑤❷🄌⑫🔟'), weight: 1 },
     { arbitrary: fc.constantFrom(...SEPARATORS), weight: 3 },
     { arbitrary: fc.constantFrom(...WORDS), weight: 1 },
   );

@@ -1,5 +1,5 @@
-import { toAsciiDigits } from '../../../parser/digits';
 import type { TextRange } from '../text-edits';
+import { DIGIT_SYMBOLS, normalizeDigits } from './digit-symbols';
 
 export const MIN_DIGIT_COUNT = 7;
 
@@ -11,18 +11,20 @@ export interface DigitGroup extends TextRange {
   separator: string;
 }
 
+const DIGITS = `\\p{Nd}${DIGIT_SYMBOLS}`;
 const INVISIBLE = '\\p{M}\\p{Cf}\\u3164\\uffa0';
 const SPACES = '\\p{Zs}\\t\\u2800';
-const HYPHENS = '\\p{Pd}\\u2212\\u2043\\u30fc\\uff70\\u0640';
+const HYPHENS = '\\p{Pd}\\u2212\\u2043\\u30fc\\uff70\\u0640\\u207b\\u208b\\u2796';
 const DOTS = '.\\u00b7\\u066b\\u2022\\u2024\\u2219\\u30fb\\uff0e';
-const BRACKETS = '()\\[\\]\\uff08\\uff09';
+const BRACKETS = '()\\[\\]\\uff08\\uff09\\u207d\\u207e\\u208d\\u208e';
 const SLASHES_AND_PLUS = '/\\\\\\uff0f+\\uff0b';
 const FORMATTING_MARKERS = '*_~`';
 const SEPARATORS = INVISIBLE + SPACES + HYPHENS + DOTS + BRACKETS + SLASHES_AND_PLUS + FORMATTING_MARKERS;
 
 /** Each pattern has one repetition and nothing after it, so it never backtracks. */
-const RUN_PATTERN = new RegExp(`\\p{Nd}[\\p{Nd}${SEPARATORS}]{${MIN_DIGIT_COUNT - 1},}`, 'gu');
-const GROUP_PATTERN = new RegExp(`\\p{Nd}[\\p{Nd}${INVISIBLE}]*`, 'gu');
+const RUN_PATTERN = new RegExp(`[${DIGITS}][${DIGITS}${SEPARATORS}]{${MIN_DIGIT_COUNT - 1},}`, 'gu');
+const GROUP_PATTERN = new RegExp(`[${DIGITS}][${DIGITS}${INVISIBLE}]*`, 'gu');
+const DIGIT_PATTERN = new RegExp(`[${DIGITS}]`, 'u');
 const INVISIBLE_PATTERN = new RegExp(`[${INVISIBLE}]`, 'gu');
 
 const MAX_PREFIX_LENGTH = 8;
@@ -42,8 +44,12 @@ function splitIntoGroups(text: string, runText: string, runStart: number): Digit
     const start = runStart + match.index;
     const separator = text.slice(previousEnd, start).replace(INVISIBLE_PATTERN, '');
     previousEnd = start + match[0].length;
-    return { start, end: previousEnd, digits: toAsciiDigits(match[0].replace(INVISIBLE_PATTERN, '')), separator };
+    return { start, end: previousEnd, digits: normalizeDigits(match[0].replace(INVISIBLE_PATTERN, '')), separator };
   });
+}
+
+export function containsDigit(text: string): boolean {
+  return DIGIT_PATTERN.test(text);
 }
 
 /** Cheaper than `findDigitRuns`, and false for most messages. */

@@ -1,119 +1,15 @@
-import type { Participant } from '../../../chat/model';
-import { createOverlapTest, type TextRange } from '../text-edits';
-import { trimAdjacentDigits } from './adjacent-digits';
-import {
-  countDigits,
-  findDigitRuns,
-  getNumberRange,
-  hasPlusPrefix,
-  joinDigits,
-  mayContainDigitRun,
-  MIN_DIGIT_COUNT,
-  type DigitGroup,
-} from './digit-runs';
-import { blankGeneratedFileNames, splitAtDates } from './exempt-dates';
+import { createOverlapTest } from '../text-edits';
+import { joinBrokenNumbers } from './broken-numbers';
+import { replaceLineBreaks } from './digit-lines';
+import { containsDigit } from './digit-runs';
+import { blankDigitSymbols, blankMarkerSymbols } from './digit-symbols';
+import { findLiteralNumbers, type PhoneNumber } from './literal-numbers';
+import { mergeNumbers } from './merge-numbers';
 import { decodePercentEncoding } from './percent-encoding';
-import type { SenderNumber, SenderNumberIndex } from './sender-numbers';
+import type { SenderNumberIndex } from './sender-numbers';
 import { replaceThousandsSeparators } from './thousands-separators';
 
-/** The 15 digits of E.164, an international prefix and a trunk prefix. */
-const MAX_SENDER_DIGIT_COUNT = 18;
-
-/** A separator that can stand between two numbers: a plus sign, or punctuation with a space. */
-const NUMBER_BOUNDARY_PATTERN = /\+|[^\s()]\s/;
-
-const DIGIT_PATTERN = /\p{Nd}/u;
-const LIST_SEPARATOR_PATTERN = /[,:;|\n\u060c\u3001\uff0c]/g;
-
-export interface PhoneNumber extends TextRange {
-  /** ASCII only. Each spelling of a sender's number, and each number that contains it, has that sender's digits. */
-  digits: string;
-  /** The sender whose number this is. */
-  participant: Participant | null;
-}
-
-interface GroupSequence {
-  groups: DigitGroup[];
-  senderNumber?: SenderNumber;
-}
-
-/** Returns the longest sender's number that starts at `startIndex`. */
-function matchSenderNumber(
-  run: readonly DigitGroup[],
-  startIndex: number,
-  findSenderNumber: (digits: string) => SenderNumber | undefined,
-): GroupSequence | null {
-  const groups = run.slice(startIndex, startIndex + MAX_SENDER_DIGIT_COUNT);
-  for (let digitCount = countDigits(groups); digitCount >= MIN_DIGIT_COUNT;) {
-    const senderNumber = digitCount <= MAX_SENDER_DIGIT_COUNT ? findSenderNumber(joinDigits(groups)) : undefined;
-    if (senderNumber) return { groups, senderNumber };
-    digitCount -= groups.pop()?.digits.length ?? 0;
-  }
-  return null;
-}
-
-function splitAtSenderNumbers(run: DigitGroup[], senderNumbers: SenderNumberIndex): GroupSequence[] {
-  if (senderNumbers.isEmpty) return [{ groups: run }];
-  const sequences: GroupSequence[] = [];
-  let sequenceStartIndex = 0;
-  for (let index = 0; index < run.length; index += 1) {
-    // After another country code, the national digits of a sender are someone else's number.
-    const isInternational = hasPlusPrefix(run[sequenceStartIndex]);
-    const findSenderNumber = isInternational ? senderNumbers.findFullNumber : senderNumbers.findAnySpelling;
-    const match = matchSenderNumber(run, index, findSenderNumber);
-    if (!match) continue;
-    sequences.push({ groups: run.slice(sequenceStartIndex, index) }, match);
-    sequenceStartIndex = index + match.groups.length;
-    index = sequenceStartIndex - 1;
-  }
-  return [...sequences, { groups: run.slice(sequenceStartIndex) }];
-}
-
-/** A group that is long enough to be a number by itself has a boundary on each side. */
-function isNumberBoundary(previousGroup: DigitGroup | undefined, group: DigitGroup): boolean {
-  const longerGroupLength = Math.max(previousGroup?.digits.length ?? 0, group.digits.length);
-  return longerGroupLength >= MIN_DIGIT_COUNT || NUMBER_BOUNDARY_PATTERN.test(group.separator);
-}
-
-/** Splits a list such as `07700 900123 / 07700 900456`. Every part keeps at least `MIN_DIGIT_COUNT` digits. */
-function splitIntoNumbers(groups: readonly DigitGroup[]): DigitGroup[][] {
-  let remainingDigitCount = countDigits(groups);
-  if (remainingDigitCount < MIN_DIGIT_COUNT) return [];
-  let number: DigitGroup[] = [];
-  const numbers = [number];
-  let digitCount = 0;
-  for (const group of groups) {
-    if (isNumberBoundary(number.at(-1), group) && Math.min(digitCount, remainingDigitCount) >= MIN_DIGIT_COUNT) {
-      number = [];
-      numbers.push(number);
-      digitCount = 0;
-    }
-    number.push(group);
-    digitCount += group.digits.length;
-    remainingDigitCount -= group.digits.length;
-  }
-  return numbers;
-}
-
-function findLiteralNumbers(text: string, senderNumbers: SenderNumberIndex): PhoneNumber[] {
-  if (!mayContainDigitRun(text)) return [];
-  const isSenderNumber = (digits: string) => senderNumbers.findAnySpelling(digits) !== undefined;
-  const toUnattributedNumber = (groups: DigitGroup[]): PhoneNumber => {
-    const digits = joinDigits(groups);
-    const containedDigits = senderNumbers.findContainedNumber(digits)?.digits;
-    return { ...getNumberRange(text, groups), digits: containedDigits ?? digits, participant: null };
-  };
-
-  return findDigitRuns(blankGeneratedFileNames(text, isSenderNumber))
-    .flatMap((run) => splitAtSenderNumbers(run, senderNumbers))
-    .flatMap(({ groups, senderNumber }) =>
-      senderNumber
-        ? [{ ...getNumberRange(text, groups), ...senderNumber }]
-        : splitAtDates(groups)
-            .flatMap((sequence) => splitIntoNumbers(trimAdjacentDigits(text, sequence)))
-            .map(toUnattributedNumber),
-    );
-}
+const LIST_SEPARATOR_PATTERN = /[,:;|\u060c\u3001\uff0c]/g;
 
 /** `%20` can be an escape or a percent sign before a number, so both readings count. */
 function findEncodedOrLiteralNumbers(text: string, senderNumbers: SenderNumberIndex): PhoneNumber[] {
@@ -127,7 +23,7 @@ function findEncodedOrLiteralNumbers(text: string, senderNumbers: SenderNumberIn
 /** A list separator ends an unknown number, as in `12:30, 14:45`, but it does not conceal a sender's number. */
 function findInterruptedSenderNumbers(text: string, senderNumbers: SenderNumberIndex): PhoneNumber[] {
   if (senderNumbers.isEmpty) return [];
-  const joinedText = text.replace(LIST_SEPARATOR_PATTERN, ' ');
+  const joinedText = replaceLineBreaks(text).replace(LIST_SEPARATOR_PATTERN, ' ');
   if (joinedText === text) return [];
   return findLiteralNumbers(joinedText, senderNumbers).filter(
     ({ start, end, participant }) => participant && joinedText.slice(start, end) !== text.slice(start, end),
@@ -139,10 +35,17 @@ function findInterruptedSenderNumbers(text: string, senderNumbers: SenderNumberI
  * sender's number is found even where it has the form of a date. Two results can overlap.
  */
 export function findPhoneNumbers(text: string, senderNumbers: SenderNumberIndex): PhoneNumber[] {
-  if (!DIGIT_PATTERN.test(text)) return [];
+  if (!containsDigit(text)) return [];
   const spacedText = replaceThousandsSeparators(text);
-  return [
-    ...findInterruptedSenderNumbers(spacedText, senderNumbers),
-    ...findEncodedOrLiteralNumbers(spacedText, senderNumbers),
+  const plainText = blankDigitSymbols(spacedText);
+  const numbers = [
+    ...findInterruptedSenderNumbers(plainText, senderNumbers),
+    ...findEncodedOrLiteralNumbers(plainText, senderNumbers),
   ];
+  const joinedText = joinBrokenNumbers(plainText === spacedText ? spacedText : blankMarkerSymbols(spacedText));
+  if (joinedText === plainText) return numbers;
+  return mergeNumbers(joinedText, numbers, [
+    ...findInterruptedSenderNumbers(joinedText, senderNumbers),
+    ...findLiteralNumbers(joinedText, senderNumbers),
+  ]);
 }

@@ -1,21 +1,4 @@
-import { createParticipantIndex } from '../../../../../src/core/exporter/document/participant-index';
-import { findPhoneNumbers } from '../../../../../src/core/exporter/document/phone-numbers/find-phone-numbers';
-import { editText } from '../../../../../src/core/exporter/document/text-edits';
-import { buildChat } from '../../../../support/build-chat';
-
-function findNumbers(text: string, senderNames: string[] = []) {
-  const { participants } = buildChat(senderNames.map((senderId) => ({ senderId })));
-  return findPhoneNumbers(text, createParticipantIndex(participants).senderNumbers);
-}
-
-/** Replaces a sender's number by `SENDER` and any other number by `#`. */
-function markNumbers(text: string, senderNames: string[] = []): string {
-  const numbers = findNumbers(text, senderNames);
-  return editText(
-    text,
-    numbers.map((number) => ({ ...number, replacement: number.participant ? 'SENDER' : '#' })),
-  );
-}
+import { findNumbers, markNumbers } from '../../../../support/mark-numbers';
 
 describe('spellings', () => {
   it.each([
@@ -69,7 +52,7 @@ describe('spellings', () => {
     expect(markNumbers(text)).toBe(expectedText);
   });
 
-  it.each(['123456', '123 456', '14:05:33 to 16:10:59', '1,250,000', '1234 and 5678', '1234\n5678', '50% of 12345'])(
+  it.each(['123456', '123 456', '14:05:33 to 16:10:59', '1,250,000', '1234 and 5678', '50% of 12345'])(
     'finds nothing in %j',
     (text) => {
       expect(findNumbers(text)).toEqual([]);
@@ -211,6 +194,8 @@ it.each([
   ['separators', `1${' '.repeat(500_000)}`, 0],
   ['dates', '15/03/2024 '.repeat(20_000), 0],
   ['numbers', '07700900123 '.repeat(20_000), 20_000],
+  ['lines', '12\n'.repeat(30_000), 0],
+  ['symbols', '① '.repeat(30_000), 1],
   ['escapes', '%20'.repeat(100_000), 0],
 ])('handles a long text of %s', (_description, text, expectedCount) => {
   expect(findNumbers(text, ['+44 7700 900123'])).toHaveLength(expectedCount);
