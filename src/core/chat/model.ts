@@ -92,7 +92,8 @@ export interface Chat {
   messages: Message[];
 }
 
-export type SpanStyle = 'bold' | 'italic' | 'strike' | 'mono' | 'link' | 'email' | 'mention';
+/** `leftToRight` is no markup of the chat: only `splitIntoRuns` adds it. */
+export type SpanStyle = 'bold' | 'italic' | 'strike' | 'mono' | 'link' | 'email' | 'mention' | 'leftToRight';
 
 /** Covers `text.slice(start, end)`. Two spans are disjoint or nested. */
 export interface TextSpan {

@@ -1,4 +1,5 @@
 import type { FormattedText, SpanStyle, TextSpan } from './model';
+import { findLeftToRightSpans } from './text-direction';
 
 /** A piece of text whose characters all have the same styles. */
 export interface TextRun {
@@ -20,7 +21,8 @@ function getSpanUrl(text: string, { start, end, style }: TextSpan): string | nul
 }
 
 /** Flattens nested spans. The runs are not empty, and their texts add up to `text`. */
-export function splitIntoRuns({ text, spans }: FormattedText): TextRun[] {
+export function splitIntoRuns({ text, spans: markupSpans }: FormattedText): TextRun[] {
+  const spans = markupSpans.concat(findLeftToRightSpans(text));
   if (spans.length === 0) return text ? [{ text, start: 0, styles: [], url: null }] : [];
 
   const runs: TextRun[] = [];
@@ -37,7 +39,7 @@ export function splitIntoRuns({ text, spans }: FormattedText): TextRun[] {
     }
   }
 
-  for (const span of [...spans].sort((first, second) => first.start - second.start || second.end - first.end)) {
+  for (const span of spans.sort((first, second) => first.start - second.start || second.end - first.end)) {
     appendRunsUntil(span.start);
     openSpans.push(span);
   }

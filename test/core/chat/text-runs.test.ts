@@ -29,6 +29,28 @@ describe('splitIntoRuns', () => {
     expect(getRuns(body).map(({ url }) => url)).toEqual([expectedUrl]);
   });
 
+  const getLeftToRightTexts = (body: string) =>
+    getRuns(body)
+      .filter(({ styles }) => styles.includes('leftToRight'))
+      .map(({ text }) => text);
+
+  it.each([
+    ['أضاف \u202a+44 7700 900123\u202c الآن', '+44 7700 900123'],
+    ['Ana أضاف +1\u00a0(202)\u00a0555\u20110143', '+1\u00a0(202)\u00a0555\u20110143'],
+    ['*שלום* ל-050 123 4567.', '050 123 4567'],
+  ])('marks the phone number in %j as left to right', (body, phoneNumber) => {
+    expect(getLeftToRightTexts(body)).toEqual([phoneNumber]);
+  });
+
+  it.each([
+    'Call +44 7700 900123',
+    'שלום 09:00 - 10:00',
+    'שלום https://example.org/?id=0123-456-789',
+    'שלום @0501234567',
+  ])('marks nothing in %j as left to right', (body) => {
+    expect(getLeftToRightTexts(body)).toEqual([]);
+  });
+
   it('covers the text once and returns only web and mail URLs', () => {
     fc.assert(
       fc.property(markupArbitrary, (body) => {

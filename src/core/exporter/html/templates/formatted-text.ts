@@ -1,4 +1,5 @@
 import type { FormattedText, SpanStyle } from '../../../chat/model';
+import { findLeftToRightSpans } from '../../../chat/text-direction';
 import { splitIntoRuns, type TextRun } from '../../../chat/text-runs';
 import { html, type HtmlValue } from '../safe-html';
 
@@ -14,6 +15,8 @@ function applyStyle(content: HtmlValue, style: SpanStyle): HtmlValue {
       return html`<code>${content}</code>`;
     case 'mention':
       return html`<span class="mention">${content}</span>`;
+    case 'leftToRight':
+      return html`<bdi dir="ltr">${content}</bdi>`;
     case 'link':
     case 'email':
       return content;
@@ -26,5 +29,10 @@ function renderRun({ text, styles, url }: TextRun): HtmlValue {
 }
 
 export function renderFormattedText(content: FormattedText): HtmlValue {
-  return content.spans.length === 0 ? content.text : splitIntoRuns(content).map(renderRun);
+  const isPlain = content.spans.length === 0 && findLeftToRightSpans(content.text).length === 0;
+  return isPlain ? content.text : splitIntoRuns(content).map(renderRun);
+}
+
+export function renderUnformattedText(text: string): HtmlValue {
+  return renderFormattedText({ text, spans: [] });
 }

@@ -2,13 +2,14 @@ import type { PollOption } from '../../../chat/model';
 import { formatCount } from '../../../format/quantities';
 import type { DocumentMessage } from '../../document/model';
 import { html, type SafeHtml } from '../safe-html';
-import { renderFormattedText } from './formatted-text';
+import { renderFormattedText, renderUnformattedText } from './formatted-text';
 
 function renderOption({ label, votes }: PollOption, totalVotes: number): SafeHtml {
-  if (votes === null) return html`<li><span>${label}</span></li>`;
+  const text = html`<span>${renderUnformattedText(label)}</span>`;
+  if (votes === null) return html`<li>${text}</li>`;
   const percentage = totalVotes === 0 ? 0 : Math.round((votes / totalVotes) * 100);
   const bar = html`<div class="bar"><div style="width:${percentage}%"></div></div>`;
-  return html`<li><span>${label}</span> <small dir="ltr">${formatCount(votes, 'vote')}</small>${bar}</li>`;
+  return html`<li>${text} <small dir="ltr">${formatCount(votes, 'vote')}</small>${bar}</li>`;
 }
 
 export function renderPoll({ content, direction }: DocumentMessage, options: readonly PollOption[]): SafeHtml {
