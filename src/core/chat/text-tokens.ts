@@ -6,9 +6,9 @@
 const LATIN_LETTER_OR_DIGIT = 'a-z0-9\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u024f';
 const WORD_START = `(?<![${LATIN_LETTER_OR_DIGIT}])`;
 
-/** Whitespace, quotes, emoji, and the punctuation of Arabic, Indic and CJK text. */
+/** Whitespace, quotes, the em dash, emoji, and the punctuation of Arabic, Indic and CJK text. */
 const URL_TERMINATORS =
-  '\\s<>"`\\u00ab\\u00bb\\u060c\\u061b\\u061f\\u06d4\\u0964\\u2010-\\u2bff\\u3001-\\u303f\\ud800-\\udfff\\uff01-\\uff65';
+  '\\s<>"`\\u00ab\\u00bb\\u060c\\u061b\\u061f\\u06d4\\u0964\\u2014-\\u2bff\\u3001-\\u303f\\ud800-\\udfff\\uff01-\\uff65';
 
 const EMAIL_LOCAL_PART = `[${LATIN_LETTER_OR_DIGIT}][${LATIN_LETTER_OR_DIGIT}_.+'-]{0,63}`;
 const EMAIL_DOMAIN = `(?:[${LATIN_LETTER_OR_DIGIT}-]{1,63}\\.){1,8}[a-z]{2,24}`;
@@ -42,7 +42,7 @@ export function findToken(source: string, fromIndex: number): Token | null {
   return type ? { type, start: match.index, text: match[0] } : null;
 }
 
-const SENTENCE_PUNCTUATION = ".,;:!?'([{";
+const SENTENCE_PUNCTUATION = ".,;:!?'([{\u2010\u2011\u2012\u2013";
 const OPENING_BRACKETS: Record<string, string> = { ')': '(', ']': '[', '}': '{' };
 
 function countOccurrences(text: string, character: string): number {

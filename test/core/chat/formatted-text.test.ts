@@ -56,6 +56,8 @@ describe('parseFormattedText', () => {
     ['ここhttps://example.org/地図。明日', 'https://example.org/地図'],
     ['HTTP://EXAMPLE.ORG😍', 'HTTP://EXAMPLE.ORG'],
     ['https://example.org/?to=ana@example.org', 'https://example.org/?to=ana@example.org'],
+    ['https://example.org/Michelson–Morley', 'https://example.org/Michelson–Morley'],
+    ['https://example.org/a– or not', 'https://example.org/a'],
   ])('finds the link in %j', (body, link) => {
     expect(describeText(body)).toEqual([body, `link:${link}`]);
   });
