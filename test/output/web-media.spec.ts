@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, type Page } from '@playwright/test';
+import sharp from 'sharp';
 
 import { buildChat } from '../support/build-chat';
 import { writeMedia } from '../support/web-page-chat';
@@ -70,4 +71,24 @@ test('a voice note that the browser cannot play can be saved', async ({ page, op
 
   expect(download.suggestedFilename()).toBe('PTT-0002.opus');
   expect(readFileSync(await download.path())).toEqual(content);
+});
+
+test('a transparent photo is drawn on white, also in the Dark look', async ({ page, openChat, services }) => {
+  const content = await sharp({ create: { width: 80, height: 80, channels: 4, background: '#0000' } })
+    .png()
+    .toBuffer();
+  const media = await writeMedia(services.files, 'photo', 'receipt.png', content);
+  await openChat(buildChat([{ media }]), { webLook: 'dark' });
+
+  const screenshot = await page.getByRole('img', { name: 'Photo' }).screenshot();
+  expect((await sharp(screenshot).stats()).channels[0]?.mean).toBeGreaterThan(250);
+});
+
+test('a scrolling screenshot keeps a legible width', async ({ page, openChat, services }) => {
+  const content = await sharp({ create: { width: 600, height: 12_000, channels: 3, background: '#fff' } })
+    .jpeg()
+    .toBuffer();
+  await openChat(buildChat([{ media: await writeMedia(services.files, 'photo', 'long.jpg', content) }]));
+
+  await expect(page.getByRole('img', { name: 'Photo' })).toHaveAttribute('width', '310');
 });

@@ -1,6 +1,5 @@
-const START_OF_IMAGE_MARKER = 0xffd8;
-const APP1_MARKER = 0xffe1;
-const START_OF_SCAN_MARKER = 0xffda;
+import { JPEG_MARKERS } from './jpeg-markers';
+
 /** The ASCII letters "Exif". */
 const EXIF_SIGNATURE = 0x45786966;
 /** The marker, the segment length and "Exif\0\0". */
@@ -11,9 +10,9 @@ const ORIENTATION_TAG = 0x0112;
 const TRANSPOSING_ORIENTATIONS = [5, 6, 7, 8];
 
 function findTiffData(jpeg: DataView): DataView | null {
-  if (jpeg.getUint16(0) !== START_OF_IMAGE_MARKER) return null;
-  for (let offset = 2; jpeg.getUint16(offset) !== START_OF_SCAN_MARKER; offset += 2 + jpeg.getUint16(offset + 2)) {
-    if (jpeg.getUint16(offset) === APP1_MARKER && jpeg.getUint32(offset + 4) === EXIF_SIGNATURE) {
+  if (jpeg.getUint16(0) !== JPEG_MARKERS.startOfImage) return null;
+  for (let offset = 2; jpeg.getUint16(offset) !== JPEG_MARKERS.startOfScan; offset += 2 + jpeg.getUint16(offset + 2)) {
+    if (jpeg.getUint16(offset) === JPEG_MARKERS.exif && jpeg.getUint32(offset + 4) === EXIF_SIGNATURE) {
       const tiffOffset = offset + EXIF_HEADER_BYTES;
       return new DataView(jpeg.buffer, jpeg.byteOffset + tiffOffset, jpeg.byteLength - tiffOffset);
     }

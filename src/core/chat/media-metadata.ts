@@ -1,4 +1,4 @@
-import { imageDimensionsFromData } from 'image-dimensions';
+import type { ImageType } from 'image-dimensions';
 
 import type { FileSystem } from '../../services/file-system';
 import { isJpegTransposed } from './jpeg-orientation';
@@ -11,22 +11,26 @@ export interface MediaMetadata {
   /** For photos and stickers, as displayed: after the EXIF orientation. */
   widthPx: number | null;
   heightPx: number | null;
+  /** Read from the content, whatever the file's extension. */
+  imageType: ImageType | null;
 }
 
 type RangeReader = Pick<FileSystem, 'readRange'>;
 
-const NO_METADATA: MediaMetadata = { durationSec: null, widthPx: null, heightPx: null };
+const NO_METADATA: MediaMetadata = { durationSec: null, widthPx: null, heightPx: null, imageType: null };
 
 /** A camera puts EXIF, XMP and colour profile blocks before the dimensions; the messenger's own photos have none. */
 const IMAGE_HEADER_READ_BYTES = [4 * 1024, 128 * 1024, 2 * 1024 * 1024];
 
 async function readImageMetadata(files: RangeReader, file: MediaFile): Promise<MediaMetadata> {
+  // Node is slow to load an ES module, and many chats have no images.
+  const { imageDimensionsFromData } = await import('image-dimensions');
   for (const length of IMAGE_HEADER_READ_BYTES) {
     const header = await files.readRange(file.path, 0, length);
-    const { width, height } = imageDimensionsFromData(header) ?? {};
-    if (width && height) {
+    const { width, height, type } = imageDimensionsFromData(header) ?? {};
+    if (width && height && type) {
       const [widthPx, heightPx] = isJpegTransposed(header) ? [height, width] : [width, height];
-      return { durationSec: null, widthPx, heightPx };
+      return { durationSec: null, widthPx, heightPx, imageType: type };
     }
     if (header.length < length) break;
   }

@@ -63,3 +63,8 @@ export function readMediaNameDate(text: string): DayNumber | null {
   const [year, month, day] = NAME_DATE_PATTERN.exec(text)?.slice(1).filter(Boolean) ?? [];
   return year ? toDayNumber(Number(year), Number(month), Number(day)) : null;
 }
+
+/** False for a file that was sent as a document, whose name is part of the message. */
+export function isGeneratedName(fileName: string): boolean {
+  return ANDROID_NAME_PATTERN.test(fileName) || IOS_NAME_PATTERN.test(fileName);
+}

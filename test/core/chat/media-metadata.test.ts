@@ -9,7 +9,7 @@ import { createSticker } from '../../../dev/samples/media/stickers';
 import { readMediaMetadata } from '../../../src/core/chat/media-metadata';
 import type { MediaType } from '../../../src/core/chat/model';
 
-const NO_METADATA = { durationSec: null, widthPx: null, heightPx: null };
+const NO_METADATA = { durationSec: null, widthPx: null, heightPx: null, imageType: null };
 const PHOTO = { subject: 'coast', light: 'day' } as const;
 
 const readSampleFile = (name: string) => readFileSync(path.join(MEDIA_FILES_DIRECTORY, name));
@@ -38,7 +38,12 @@ describe('image dimensions', () => {
   it('reads a JPEG', async () => {
     const photo = await createPhoto(PHOTO, 1, 400);
 
-    expect(await readContent('photo', photo)).toEqual({ durationSec: null, widthPx: 400, heightPx: 300 });
+    expect(await readContent('photo', photo)).toEqual({
+      durationSec: null,
+      widthPx: 400,
+      heightPx: 300,
+      imageType: 'jpeg',
+    });
   });
 
   it('reads a WebP sticker', async () => {

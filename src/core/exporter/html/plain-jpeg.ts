@@ -1,14 +1,12 @@
+import { JPEG_MARKERS } from '../../chat/jpeg-markers';
+
 const MARKER_PREFIX = 0xff;
-const START_OF_IMAGE = 0xffd8;
-const END_OF_IMAGE = 0xffd9;
-const START_OF_SCAN = 0xffda;
-const JFIF_HEADER = 0xffe0;
 
 /** A longer JFIF header holds a thumbnail, which can show what was cropped from the photo. */
 const JFIF_HEADER_LENGTH = 16;
 
 /** Baseline, extended and progressive frames; Huffman and quantisation tables; the restart interval; a scan. */
-const IMAGE_DATA_MARKERS = [0xffc0, 0xffc1, 0xffc2, 0xffc4, 0xffdb, 0xffdd, START_OF_SCAN];
+const IMAGE_DATA_MARKERS = [0xffc0, 0xffc1, 0xffc2, 0xffc4, 0xffdb, 0xffdd, JPEG_MARKERS.startOfScan];
 
 /** Inside a scan, `FF 00` is a data byte and `FF D0` to `FF D7` are restart markers. */
 function isScanData(byteAfterPrefix: number | undefined): boolean {
@@ -26,20 +24,20 @@ function findScanEnd(bytes: Uint8Array, scanOffset: number): number {
 /** True for a complete JPEG that holds nothing but its pixels: no EXIF, comment, thumbnail or trailing data. */
 export function isPlainJpeg(bytes: Uint8Array): boolean {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  if (bytes.length < 2 || view.getUint16(0) !== START_OF_IMAGE) return false;
+  if (bytes.length < 2 || view.getUint16(0) !== JPEG_MARKERS.startOfImage) return false;
 
   let offset = 2;
   let hasScan = false;
   while (offset + 4 <= bytes.length) {
     const marker = view.getUint16(offset);
     const length = view.getUint16(offset + 2);
-    const isJfifHeader = marker === JFIF_HEADER && length === JFIF_HEADER_LENGTH;
+    const isJfifHeader = marker === JPEG_MARKERS.jfif && length === JFIF_HEADER_LENGTH;
     if (!isJfifHeader && !IMAGE_DATA_MARKERS.includes(marker)) return false;
     offset += 2 + length;
-    if (marker === START_OF_SCAN) {
+    if (marker === JPEG_MARKERS.startOfScan) {
       hasScan = true;
       offset = findScanEnd(bytes, offset);
     }
   }
-  return hasScan && offset + 2 === bytes.length && view.getUint16(offset) === END_OF_IMAGE;
+  return hasScan && offset + 2 === bytes.length && view.getUint16(offset) === JPEG_MARKERS.endOfImage;
 }

@@ -76,6 +76,28 @@ describe.each(['bubbles', 'rows'] as const)('renderEntry in %s', (arrangement) =
     );
   });
 
+  describe('with an embedded photo', () => {
+    const media: EmbeddedMedia = { kind: 'image', format: 'jpeg', base64: '', widthPx: 4, heightPx: 3 };
+
+    it('shows the name that its sender chose', async () => {
+      expect(await renderText({ media: buildMedia('photo', 'Lease 1.jpg') }, { media })).toContain('Lease 1.jpg');
+    });
+
+    it('does not show the name that the messenger generated', async () => {
+      const message = { media: buildMedia('photo', 'IMG-20240315-WA0001.jpg') };
+
+      expect(await renderText(message, { media })).not.toContain('IMG');
+    });
+  });
+
+  it.each<[string, Partial<Message>]>([
+    ['a system line', { senderId: null, body: 'أضاف +44 7700 900123' }],
+    ['a quote', { quote: { senderName: 'Ben', text: 'رقمي +44 7700 900123' } }],
+    ['a poll option', { pollOptions: [{ label: 'رقمي +44 7700 900123', votes: 1 }] }],
+  ])('isolates a phone number in the right-to-left text of %s', async (_, message) => {
+    expect(await renderMarkup(message)).toContain('<bdi dir="ltr">+44 7700 900123</bdi>');
+  });
+
   it.each<[string, Partial<Message>, RenderSettings]>([
     ['left out', { media: buildMedia('photo', 'a.jpg') }, { options: { includePhotos: false } }],
     ['not included', { media: { type: 'photo', fileName: 'a.jpg', file: null } }, {}],

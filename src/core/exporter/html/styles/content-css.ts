@@ -40,6 +40,8 @@ code { font-family: var(--font-mono); font-size: .92em; }
 }
 .photo input { display: none; }
 .photo img { display: block; width: 100%; height: auto; max-height: inherit; object-fit: contain; border-radius: .5em; }
+.transparent img { --photo-backdrop: #fff; background: var(--photo-backdrop); }
+.file-name { display: block; width: 0; min-width: 100%; padding-inline: .5em; unicode-bidi: plaintext; text-align: left; }
 .sticker img { display: block; width: auto; height: var(--sticker-size, 7em); max-width: 100%; object-fit: contain; }
 
 .tile {

@@ -1,6 +1,7 @@
 import { MEDIA_LABELS } from '../../../chat/media-labels';
 import type { MediaType } from '../../../chat/model';
 import { formatBytes, formatDuration } from '../../../format/quantities';
+import { isGeneratedName } from '../../../parser/media-names';
 import type { DocumentAttachment } from '../../document/model';
 import type { EmbeddedImage, EmbeddedMedia } from '../embed-media';
 import { html, SafeHtml } from '../safe-html';
@@ -13,7 +14,12 @@ function renderImage(type: MediaType, { format, base64, widthPx, heightPx }: Emb
   const image = html`<img alt="${MEDIA_LABELS[type]}" width="${widthPx}" height="${heightPx}" src="${source}">`;
   if (type === 'sticker') return html`<div class="sticker">${image}</div>`;
   const ratio = (widthPx / heightPx).toFixed(3);
-  return html`<label class="photo" style="--ratio:${ratio}"><input type="checkbox" aria-label="Enlarge photo">${image}</label>`;
+  return html`<label class="photo${format === 'png' && ' transparent'}" style="--ratio:${ratio}"><input type="checkbox" aria-label="Enlarge photo">${image}</label>`;
+}
+
+/** The name of a photo or a recording that was sent as a document is part of the message. */
+function renderChosenName({ fileName }: DocumentAttachment): SafeHtml | null {
+  return fileName === null || isGeneratedName(fileName) ? null : html`<small class="file-name">${fileName}</small>`;
 }
 
 function describeFile({ type, file }: DocumentAttachment, durationSec: number | null): string {
@@ -40,9 +46,9 @@ function renderPlaceholder({ type, status, fileName }: DocumentAttachment): Safe
 export function renderAttachment(attachment: DocumentAttachment, media: EmbeddedMedia | null): SafeHtml {
   switch (media?.kind) {
     case 'image':
-      return renderImage(attachment.type, media);
+      return html`${renderImage(attachment.type, media)}${renderChosenName(attachment)}`;
     case 'audio':
-      return html`<div class="voice">${media.player}<small>${describeFile(attachment, media.durationSec)}</small></div>`;
+      return html`<div class="voice">${media.player}<small>${describeFile(attachment, media.durationSec)}</small></div>${renderChosenName(attachment)}`;
     case 'tile':
       return renderTile(attachment, media.durationSec);
     default:

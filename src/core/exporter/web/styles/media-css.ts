@@ -25,7 +25,7 @@ export const MEDIA_CSS = `
   section:has(input:checked) { content-visibility: visible; }
   .page .photo :checked + img {
     position: fixed; inset: 0; z-index: 4; height: 100%; max-height: none; border-radius: 0;
-    background: ${scrim}; cursor: zoom-out;
+    background: var(--photo-backdrop, ${scrim}); cursor: zoom-out;
   }
   .photo input:checked {
     --stroke: linear-gradient(45deg, transparent 46%, ${onAccent} 0 54%, transparent 0) center / 1rem 1rem no-repeat;
