@@ -44,28 +44,23 @@ export class FontSelector {
 
   /** Reports the slices of the characters outside ASCII, some of them repeatedly. */
   forEachSlice(text: string, typeface: Typeface, onSlice: (slice: FontSlice) => void): void {
+    const characterFonts = this.characterFonts[typeface];
     let previousFont: CharacterFont = null;
     let hasEmoji = false;
     for (let index = text.search(NON_ASCII_PATTERN); index >= 0 && index < text.length; index += 1) {
       const codePoint = text.codePointAt(index) ?? 0;
       if (codePoint <= MAX_ASCII_CODE) continue;
       if (codePoint > MAX_BMP_CODE) index += 1;
-      const font = this.getCharacterFont(codePoint, typeface);
+      let font = characterFonts.get(codePoint);
+      if (font === undefined) {
+        font = this.findCharacterFont(String.fromCodePoint(codePoint), typeface);
+        characterFonts.set(codePoint, font);
+      }
       if (font === 'emoji') hasEmoji = true;
       else if (font && font !== previousFont) onSlice(font);
       previousFont = font;
     }
     if (hasEmoji) for (const sequence of listEmojiSequences(text)) this.getEmojiSlices(sequence).forEach(onSlice);
-  }
-
-  private getCharacterFont(codePoint: number, typeface: Typeface): CharacterFont {
-    const cache = this.characterFonts[typeface];
-    let font = cache.get(codePoint);
-    if (font === undefined) {
-      font = this.findCharacterFont(String.fromCodePoint(codePoint), typeface);
-      cache.set(codePoint, font);
-    }
-    return font;
   }
 
   private findCharacterFont(character: string, typeface: Typeface): CharacterFont {

@@ -8,7 +8,7 @@ export interface FontFace {
 
 /** The part of a family that covers some characters. Of two slices that cover a character, a browser uses the later. */
 export interface FontSlice {
-  /** Hexadecimal code points, such as `20-7e,a0`. */
+  /** Hexadecimal code points in ascending order, such as `20-7e,a0`. */
   ranges: string;
   faces: FontFace[];
 }
