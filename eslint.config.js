@@ -8,7 +8,7 @@ const LAYERS = [
   ['app'],
   ['screens'],
   ['components', 'store', 'contexts', 'hooks'],
-  ['persistence', 'utils', 'constants'],
+  ['persistence'],
   ['core'],
   ['services', 'styles'],
 ];

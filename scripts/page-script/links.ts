@@ -1,11 +1,4 @@
-interface AppBridge {
-  postMessage(data: string): void;
-}
-
-/** Returns null outside the app's web view. */
-export function getAppBridge(): AppBridge | null {
-  return (window as { ReactNativeWebView?: AppBridge }).ReactNativeWebView ?? null;
-}
+import { getAppBridge } from './app-bridge';
 
 export function forwardLinksToApp(): void {
   document.addEventListener('click', (event) => {

@@ -1,4 +1,4 @@
-import { getAppBridge } from './links';
+import { getAppBridge } from './app-bridge';
 
 const BROWSER_ADVICE = 'This browser cannot play this voice note. ';
 const APP_ADVICE = 'This phone cannot play this voice note. Share the page to play it on another device.';

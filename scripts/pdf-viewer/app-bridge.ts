@@ -1,5 +1,5 @@
 import type { PageMessage, ViewerCommand } from '../../src/screens/Viewer/page-messages';
-import { getAppBridge } from '../page-script/links';
+import { getAppBridge } from '../page-script/app-bridge';
 
 export function postToApp(message: PageMessage): void {
   getAppBridge()?.postMessage(JSON.stringify(message));

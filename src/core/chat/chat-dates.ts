@@ -1,14 +1,14 @@
 import { getCalendarDate } from '../format/dates';
 import type { CalendarDate, Chat, Message } from './model';
 
-export interface ChatDates {
+interface ChatDates {
   /** The dates that have a message. */
   dates: ReadonlySet<CalendarDate>;
   firstDate: CalendarDate;
   lastDate: CalendarDate;
 }
 
-function listDates(messages: readonly Message[]): ChatDates {
+function collectChatDates(messages: readonly Message[]): ChatDates {
   const dates = new Set<CalendarDate>();
   let date: CalendarDate | null = null;
   for (const { sentAt } of messages) {
@@ -24,7 +24,7 @@ const chatDatesCache = new WeakMap<readonly Message[], ChatDates>();
 
 /** The first call reads every message, because timestamps can step backwards. */
 export function getChatDates({ messages }: Chat): ChatDates {
-  const chatDates = chatDatesCache.get(messages) ?? listDates(messages);
+  const chatDates = chatDatesCache.get(messages) ?? collectChatDates(messages);
   chatDatesCache.set(messages, chatDates);
   return chatDates;
 }

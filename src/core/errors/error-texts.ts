@@ -1,6 +1,6 @@
 import type { ErrorCode } from './app-error';
 
-export interface ErrorText {
+interface ErrorText {
   title: string;
   advice: string;
 }

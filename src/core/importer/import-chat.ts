@@ -14,7 +14,7 @@ import { readChat } from './read-chat';
 import { unpackSource, type ImportServices } from './unpack-source';
 import { getContentDirectory, writeManifest } from './work-directory';
 
-export interface ImportRequest {
+interface ImportRequest {
   source: ImportSource;
   /** Names the work directory, so it is unique, and ASCII without spaces. */
   id: string;
@@ -24,7 +24,7 @@ export interface ImportRequest {
   importedAt: string;
 }
 
-export interface ImportResult {
+interface ImportResult {
   chatImport: ChatImport;
   chat: Chat;
 }

@@ -42,8 +42,9 @@ export async function splitIntoSections(
       }
     }
     const section = sections[sections.length - 1];
-    const hasRoom = section && section.entries.length < MAX_SECTION_ENTRY_COUNT && textLength < MAX_SECTION_TEXT_LENGTH;
-    if (hasRoom && !startedMonth) {
+    const hasCapacity =
+      section && section.entries.length < MAX_SECTION_ENTRY_COUNT && textLength < MAX_SECTION_TEXT_LENGTH;
+    if (hasCapacity && !startedMonth) {
       section.entries.push(entry);
     } else {
       sections.push({ entries: [entry], month: startedMonth });
