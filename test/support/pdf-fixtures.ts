@@ -6,7 +6,7 @@ import { buildDocument } from './build-document';
 import { readPdf, type PdfContents, type PdfPage, type PdfTextItem } from './read-pdf';
 import { testWithServices } from './services-fixture';
 
-export interface ExportedPdf extends PdfContents {
+interface ExportedPdf extends PdfContents {
   filePath: string;
 }
 

@@ -6,7 +6,7 @@ import type { Page } from '@playwright/test';
 import { readPdf, type PdfBookmark } from './read-pdf';
 
 /** What a recipient can get out of a PDF or a web page. */
-export interface OutputContents {
+interface OutputContents {
   /** What a reader sees, with each run of white space as one space. */
   text: string;
   linkUrls: string[];

@@ -5,7 +5,7 @@ import { createCanvas } from '@napi-rs/canvas';
 import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 
 /** Positions are in points from the top left corner of the page. */
-export interface PdfBox {
+interface PdfBox {
   x: number;
   y: number;
   width: number;
