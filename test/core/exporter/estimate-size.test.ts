@@ -44,6 +44,7 @@ describe('against real outputs', () => {
 
   it.each([
     ['text', { messageCount: 800, media: 'none', seed: 21 }],
+    ['scripts', { messageCount: 30, media: 'none', language: 'mixed', seed: 23 }],
     ['media', { messageCount: 80, seed: 22 }],
   ] as const)('is within a factor of 2 for a chat of %s', async (id, sampleOptions) => {
     const source = createImportSource(await writeSampleExport(sampleOptions, services.root.resolvePath(`cache/${id}`)));
