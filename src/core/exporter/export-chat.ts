@@ -12,11 +12,11 @@ import { writeWebPage } from './web/write-web-page';
 
 export type ExportServices = Pick<CoreServices, 'files' | 'printer' | 'images' | 'fonts'>;
 
-export interface ExportRequest extends DocumentRequest {
+interface ExportRequest extends DocumentRequest {
   outputPath: StoragePath;
 }
 
-export interface ExportResult {
+interface ExportResult {
   /** Renamed and redacted, so it is safe as a file name's source. */
   title: string;
   bytes: number;
@@ -71,6 +71,7 @@ async function writeOutput(
   }
   // The PDF library is slow to load, and neither start-up nor a web page needs it.
   const { writePdf } = await import('./pdf/write-pdf');
+  await yieldToUi(task.signal);
   return (await writePdf(services, exportDocument, outputPath, task)).pageCount;
 }
 

@@ -60,21 +60,28 @@ function runExport(
 
 /** Calls `beforeCall` before each service call that writes, prints, or reads a font or the free space. */
 function interceptCalls(beforeCall: () => void): ExportServices {
-  function intercept<Parameters extends unknown[], Result>(method: (...parameters: Parameters) => Promise<Result>) {
+  function interceptMethod<Parameters extends unknown[], Result>(
+    method: (...parameters: Parameters) => Promise<Result>,
+  ) {
     return async (...parameters: Parameters) => {
       beforeCall();
       return method(...parameters);
     };
   }
-  const openWriter = intercept(async (path: string) => {
+  const openWriter = interceptMethod(async (path: string) => {
     const writer = await files.openWriter(path);
-    return { write: intercept(writer.write), close: () => writer.close().then(beforeCall) };
+    return { write: interceptMethod(writer.write), close: () => writer.close().then(beforeCall) };
   });
   return {
     images: services.images,
-    files: { ...files, openWriter, getInfo: intercept(files.getInfo), getFreeBytes: intercept(files.getFreeBytes) },
-    printer: { printToFile: intercept(cachingPrinter.printToFile) },
-    fonts: { readFontBase64: intercept(services.fonts.readFontBase64) },
+    files: {
+      ...files,
+      openWriter,
+      getInfo: interceptMethod(files.getInfo),
+      getFreeBytes: interceptMethod(files.getFreeBytes),
+    },
+    printer: { printToFile: interceptMethod(cachingPrinter.printToFile) },
+    fonts: { readFontBase64: interceptMethod(services.fonts.readFontBase64) },
   };
 }
 

@@ -23,7 +23,7 @@ const DATE_ORDER_LABELS: Record<DateOrder, string> = {
   YMD: 'Year, month, day',
 };
 
-export interface RecordContent {
+interface RecordContent {
   title: string;
   /** In file order. */
   messages: readonly DocumentMessage[];

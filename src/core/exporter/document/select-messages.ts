@@ -3,7 +3,7 @@ import { AppError, type ErrorCode } from '../../errors/app-error';
 import type { ExportOptions } from '../export-options';
 import { createSystemLineFilter } from './system-line-filter';
 
-export type FilterOptions = Pick<ExportOptions, 'participantIds' | 'from' | 'to' | 'includeSystem'>;
+type FilterOptions = Pick<ExportOptions, 'participantIds' | 'from' | 'to' | 'includeSystem'>;
 
 export function getExcludedParticipantIds(chat: Chat, { participantIds }: FilterOptions): Set<string> {
   if (participantIds === null) return new Set();

@@ -13,7 +13,7 @@ const ATTACHMENT_COUNTER_PATTERN = /^000\d{5}-/;
 /** Receives each number that an exemption can leave visible, whether or not it has one. */
 export type NumberListener = (number: PhoneNumber, text: string) => void;
 
-export interface RewriterSettings {
+interface RewriterSettings {
   options: Pick<ExportOptions, 'hideNumbers' | 'redactionExemptions'>;
   participantIndex: ParticipantIndex;
   getLabel(participant: Participant): string;

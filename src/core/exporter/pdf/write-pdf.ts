@@ -16,7 +16,7 @@ import { createPrintContext, type PrintContext } from './print-context';
 import { printChunks } from './printing/print-chunks';
 import { printToBytes } from './printing/print-queue';
 
-export type PdfServices = Pick<CoreServices, 'files' | 'printer' | 'images' | 'fonts'>;
+type PdfServices = Pick<CoreServices, 'files' | 'printer' | 'images' | 'fonts'>;
 
 function createAssembler(file: FileWriter, { exportDocument, geometry, palette, signal }: PrintContext): PdfAssembler {
   const { title, direction, options, recordDetails } = exportDocument;

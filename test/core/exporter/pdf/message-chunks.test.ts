@@ -96,12 +96,12 @@ describe('MessageChunks', () => {
 });
 
 describe('isChunkFull', () => {
-  const load = { characterCount: 0, imageCount: 0, imageBytes: 0, fontBytes: limits.MAX_EMBEDDED_BYTES };
+  const totals = { characterCount: 0, imageCount: 0, imageBytes: 0, fontBytes: limits.MAX_EMBEDDED_BYTES };
 
   it('applies the font limit only to a chunk with enough messages', () => {
     const messageCount = limits.MIN_MESSAGE_COUNT_FOR_FONT_LIMIT;
 
-    expect(limits.isChunkFull({ ...load, messageCount: messageCount - 1 }, false)).toBe(false);
-    expect(limits.isChunkFull({ ...load, messageCount }, false)).toBe(true);
+    expect(limits.isChunkFull({ ...totals, messageCount: messageCount - 1 }, false)).toBe(false);
+    expect(limits.isChunkFull({ ...totals, messageCount }, false)).toBe(true);
   });
 });

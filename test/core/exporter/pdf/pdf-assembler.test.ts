@@ -12,7 +12,7 @@ const buildTextPages = (...texts: string[]) => buildPrintedPdf(texts.map((text) 
 const parsePdf = async (pdf: PDFDocument) => parsePrintedPdf(await pdf.save({ useObjectStreams: false }));
 
 /** Assembles message chunks after a front matter that holds only the footer title, "Title". */
-async function assemble(chunks: PDFDocument[], pdfLayout: PdfLayout = 'bubbles') {
+async function assembleChunks(chunks: PDFDocument[], pdfLayout: PdfLayout = 'bubbles') {
   const parts: Buffer[] = [];
   const file = { write: async (data: string | Uint8Array) => void parts.push(Buffer.from(data)), close: jest.fn() };
   const assembler = new PdfAssembler(new ObjectWriter(file, new AbortController().signal), {
@@ -36,13 +36,13 @@ async function assemble(chunks: PDFDocument[], pdfLayout: PdfLayout = 'bubbles')
 
 describe('PdfAssembler', () => {
   it('joins the content streams of a page', async () => {
-    const { pages } = await assemble([await buildPrintedPdf([['BT /F1 12 Tf (one) Tj', '(two) Tj ET']])]);
+    const { pages } = await assembleChunks([await buildPrintedPdf([['BT /F1 12 Tf (one) Tj', '(two) Tj ET']])]);
 
     expect(pages.map(listFormTexts)).toEqual([['one two', 'Title']]);
   });
 
   it('copies inherited resources once per chunk', async () => {
-    const { pages, pdf } = await assemble([await buildTextPages('one', 'two')]);
+    const { pages, pdf } = await assembleChunks([await buildTextPages('one', 'two')]);
 
     const [firstFont, secondFont] = pages.map((page) =>
       listForms(page)[0].dict.lookup(PDFName.Resources, PDFDict).lookup(PDFName.Font, PDFDict).get(PDFName.of('F1')),
@@ -54,11 +54,11 @@ describe('PdfAssembler', () => {
   it('drops trailing blank pages', async () => {
     const chunk = await buildPrintedPdf([[createTextContent('one')], ['1 1 1 rg 0 0 510 741 re f'], []]);
 
-    expect((await assemble([chunk])).pageCount).toBe(1);
+    expect((await assembleChunks([chunk])).pageCount).toBe(1);
   });
 
   it('aligns a page by its own media box', async () => {
-    const { pages } = await assemble([await buildPrintedPdf([[createTextContent('one')]], [10, 20, 520, 762])]);
+    const { pages } = await assembleChunks([await buildPrintedPdf([[createTextContent('one')]], [10, 20, 520, 762])]);
 
     const { dict } = listForms(pages[0])[0];
     expect(dict.get(PDFName.of('BBox'))?.toString()).toBe('[ 10 20 520 762 ]');
@@ -68,7 +68,7 @@ describe('PdfAssembler', () => {
   it('fills the second column with the next chunk', async () => {
     const chunks = [await buildTextPages('one', 'two', 'three'), await buildTextPages('four', 'five')];
 
-    const { pages } = await assemble(chunks, 'twoColumn');
+    const { pages } = await assembleChunks(chunks, 'twoColumn');
 
     expect(pages.map(listFormTexts)).toEqual([
       ['one', 'two', 'Title'],
@@ -78,7 +78,7 @@ describe('PdfAssembler', () => {
   });
 
   it('bookmarks each chunk when the printer reports no markers', async () => {
-    const { pdf, pages } = await assemble([await buildTextPages('one', 'two'), await buildTextPages('three')]);
+    const { pdf, pages } = await assembleChunks([await buildTextPages('one', 'two'), await buildTextPages('three')]);
 
     const lastItem = pdf.catalog.lookup(PDFName.of('Outlines'), PDFDict).lookup(PDFName.of('Last'), PDFDict);
     expect(lastItem.lookup(PDFName.Title, PDFHexString).decodeText()).toBe('Period 2');
@@ -89,7 +89,7 @@ describe('PdfAssembler', () => {
     const chunk = await buildTextPages('one');
     chunk.catalog.Pages().lookup(PDFName.Resources, PDFDict).set(PDFName.of('Data'), PDFString.of('\xFF\\)\x80'));
 
-    const { pages } = await assemble([chunk]);
+    const { pages } = await assembleChunks([chunk]);
 
     const resources = listForms(pages[0])[0].dict.lookup(PDFName.Resources, PDFDict);
     expect([...resources.lookup(PDFName.of('Data'), PDFHexString).asBytes()]).toEqual([0xff, 0x29, 0x80]);
@@ -103,7 +103,7 @@ describe('PdfAssembler', () => {
       .lookup(PDFName.Resources, PDFDict)
       .set(PDFName.XObject, chunk.context.obj({ X1: image }));
 
-    const source = (await assemble([chunk])).bytes.toString('latin1');
+    const source = (await assembleChunks([chunk])).bytes.toString('latin1');
 
     const table = source.slice(Number(/startxref\n(\d+)/.exec(source)?.[1]));
     const offsets = Array.from(table.matchAll(/(\d{10}) 00000 n/g), (match) => Number(match[1]));

@@ -6,7 +6,7 @@ const PRINTED_BYTES = Uint8Array.of(1, 2, 3);
 /** The test settles each print through `calls`. Files are in memory, because fake timers cannot wait for a disk. */
 function createControlledServices() {
   const storedFiles = new Map<string, Uint8Array>();
-  const calls: { finish(): void; fail(error: Error): void }[] = [];
+  const calls: { resolvePrint(): void; rejectPrint(error: Error): void }[] = [];
   const services = {
     files: {
       getInfo: async (path: string) =>
@@ -17,11 +17,11 @@ function createControlledServices() {
     printer: {
       printToFile: (_request: unknown, path: string) =>
         new Promise<void>((resolve, reject) => {
-          function finish() {
+          function resolvePrint() {
             storedFiles.set(path, PRINTED_BYTES);
             resolve();
           }
-          calls.push({ finish, fail: reject });
+          calls.push({ resolvePrint, rejectPrint: reject });
         }),
     },
   };
@@ -42,7 +42,7 @@ describe('printToBytes', () => {
     const result = startPrint();
     await flushPromises();
 
-    calls[0].finish();
+    calls[0].resolvePrint();
 
     expect(await result).toEqual(PRINTED_BYTES);
     expect(storedFiles.size).toBe(0);
@@ -54,9 +54,9 @@ describe('printToBytes', () => {
     const result = startPrint();
     await flushPromises();
 
-    calls[0].fail(new Error('renderer terminated'));
+    calls[0].rejectPrint(new Error('renderer terminated'));
     await flushPromises();
-    calls[1].finish();
+    calls[1].resolvePrint();
 
     expect(await result).toEqual(PRINTED_BYTES);
   });
@@ -67,7 +67,7 @@ describe('printToBytes', () => {
 
     for (const index of [0, 1]) {
       await flushPromises();
-      calls[index].fail(new Error('renderer terminated'));
+      calls[index].rejectPrint(new Error('renderer terminated'));
     }
 
     expect(await result).toMatchObject({ code: 'printFailed' });
@@ -79,7 +79,7 @@ describe('printToBytes', () => {
     const result = startPrint();
     await flushPromises();
 
-    calls[0].fail(new Error('ENOSPC'));
+    calls[0].rejectPrint(new Error('ENOSPC'));
 
     expect(await result).toMatchObject({ code: 'storageFull' });
   });
@@ -89,7 +89,7 @@ describe('printToBytes', () => {
     const result = startPrint();
 
     await jest.advanceTimersByTimeAsync(PRINT_TIMEOUT_MS);
-    calls[0].finish();
+    calls[0].resolvePrint();
     await flushPromises();
 
     expect(await result).toMatchObject({ code: 'printTimedOut' });
@@ -103,7 +103,7 @@ describe('printToBytes', () => {
 
     jest.setSystemTime(Date.now() + 10 * PRINT_TIMEOUT_MS);
     await jest.advanceTimersByTimeAsync(PRINT_TIMEOUT_MS / 2);
-    calls[0].finish();
+    calls[0].resolvePrint();
 
     expect(await result).toEqual(PRINTED_BYTES);
   });
@@ -127,9 +127,9 @@ describe('printToBytes', () => {
     await flushPromises();
     expect(calls).toHaveLength(1);
 
-    calls[0].finish();
+    calls[0].resolvePrint();
     await flushPromises();
-    calls[1].finish();
+    calls[1].resolvePrint();
     expect(await nextResult).toEqual(PRINTED_BYTES);
   });
 
@@ -140,7 +140,7 @@ describe('printToBytes', () => {
 
     const nextResult = startPrint();
     await jest.advanceTimersByTimeAsync(PRINT_TIMEOUT_MS);
-    calls[0].finish();
+    calls[0].resolvePrint();
     await flushPromises();
 
     expect(await nextResult).toMatchObject({ code: 'printTimedOut' });

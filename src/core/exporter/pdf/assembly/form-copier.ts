@@ -39,12 +39,12 @@ export class FormCopier {
     const top = mediaBox.y + mediaBox.height;
     const content = joinContentStreams(page);
     const printedGroup = dictionary.get(PDFName.of('Group'));
-    const group = this.isGrayscale ? GRAYSCALE_GROUP : printedGroup && this.serialize(printedGroup);
+    const group = this.isGrayscale ? GRAYSCALE_GROUP : printedGroup && this.serializeObject(printedGroup);
     const entries = [
       '/Type/XObject/Subtype/Form',
       `/BBox[${formatOperands(mediaBox.x, top - toPt, mediaBox.x + mediaBox.width, top - fromPt)}]`,
       `/Matrix[${formatOperands(1, 0, 0, 1, -mediaBox.x, -top)}]`,
-      `/Resources ${this.serialize(dictionary.getInheritableAttribute(PDFName.Resources) ?? dictionary.context.obj({}))}`,
+      `/Resources ${this.serializeObject(dictionary.getInheritableAttribute(PDFName.Resources) ?? dictionary.context.obj({}))}`,
       group ? `/Group ${group}` : '',
       this.serializeStreamEntries(content),
     ];
@@ -56,7 +56,7 @@ export class FormCopier {
   }
 
   private copyObject(object: PDFObject, reference: Reference): Promise<Reference> {
-    if (!(object instanceof PDFRawStream)) return this.writer.writeObject(this.serialize(object), reference);
+    if (!(object instanceof PDFRawStream)) return this.writer.writeObject(this.serializeObject(object), reference);
     return this.writer.writeStream(this.serializeStreamEntries(object), object.contents, reference);
   }
 
@@ -71,7 +71,7 @@ export class FormCopier {
   }
 
   private serializeEntries(entries: [PDFName, PDFObject][]): string {
-    return entries.map(([key, value]) => `${key.toString()} ${this.serialize(value)}`).join('');
+    return entries.map(([key, value]) => `${key.toString()} ${this.serializeObject(value)}`).join('');
   }
 
   private serializeStreamEntries(stream: PDFRawStream): string {
@@ -79,11 +79,11 @@ export class FormCopier {
     return this.serializeEntries(entries.filter(([key]) => key !== PDFName.Length));
   }
 
-  private serialize(object: PDFObject): string {
+  private serializeObject(object: PDFObject): string {
     if (object instanceof PDFRef) return this.mapReference(object);
     if (object instanceof PDFDict) return `<<${this.serializeEntries(object.entries())}>>`;
     if (object instanceof PDFArray) {
-      const elements = object.asArray().map((element) => this.serialize(element));
+      const elements = object.asArray().map((element) => this.serializeObject(element));
       return `[${elements.join(' ')}]`;
     }
     // A literal string can hold bytes above 127, which the writer would encode as UTF-8.

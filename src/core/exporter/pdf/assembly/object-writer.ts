@@ -31,7 +31,7 @@ export class ObjectWriter {
   }
 
   async writeObject(source: string, reference = this.reserveReference()): Promise<Reference> {
-    await this.append(`${this.startObject(reference)}${source}\nendobj\n`);
+    await this.appendData(`${this.startObject(reference)}${source}\nendobj\n`);
     return reference;
   }
 
@@ -42,9 +42,9 @@ export class ObjectWriter {
     reference = this.reserveReference(),
   ): Promise<Reference> {
     const bytes = this.toBytes(data);
-    await this.append(`${this.startObject(reference)}<<${entries}/Length ${bytes.length}>>\nstream\n`);
-    await this.append(bytes);
-    await this.append('\nendstream\nendobj\n');
+    await this.appendData(`${this.startObject(reference)}<<${entries}/Length ${bytes.length}>>\nstream\n`);
+    await this.appendData(bytes);
+    await this.appendData('\nendstream\nendobj\n');
     return reference;
   }
 
@@ -52,14 +52,14 @@ export class ObjectWriter {
   async finish(catalog: Reference, info: Reference): Promise<void> {
     const tableOffset = this.flushedBytes + this.bufferedBytes;
     const offsets = Array.from(this.offsets.values());
-    await this.append(`xref\n0 ${offsets.length + 1}\n0000000000 65535 f \n`);
+    await this.appendData(`xref\n0 ${offsets.length + 1}\n0000000000 65535 f \n`);
     for (let start = 0; start < offsets.length; start += CROSS_REFERENCE_BATCH_SIZE) {
       const batch = offsets.slice(start, start + CROSS_REFERENCE_BATCH_SIZE);
-      await this.append(batch.map((offset) => `${String(offset).padStart(10, '0')} 00000 n \n`).join(''));
+      await this.appendData(batch.map((offset) => `${String(offset).padStart(10, '0')} 00000 n \n`).join(''));
     }
-    await this.append(`trailer\n<</Size ${offsets.length + 1}/Root ${catalog}/Info ${info}>>\n`);
-    await this.append(`startxref\n${tableOffset}\n%%EOF\n`);
-    await this.flush();
+    await this.appendData(`trailer\n<</Size ${offsets.length + 1}/Root ${catalog}/Info ${info}>>\n`);
+    await this.appendData(`startxref\n${tableOffset}\n%%EOF\n`);
+    await this.flushBuffer();
   }
 
   private startObject(reference: Reference): string {
@@ -71,19 +71,19 @@ export class ObjectWriter {
     return typeof data === 'string' ? this.encoder.encode(data) : data;
   }
 
-  private async append(data: string | Uint8Array): Promise<void> {
+  private async appendData(data: string | Uint8Array): Promise<void> {
     let bytes = this.toBytes(data);
     while (bytes.length > 0) {
       const part = bytes.subarray(0, BUFFER_BYTES - this.bufferedBytes);
       this.buffer.set(part, this.bufferedBytes);
       this.bufferedBytes += part.length;
       bytes = bytes.subarray(part.length);
-      if (this.bufferedBytes === BUFFER_BYTES) await this.flush();
+      if (this.bufferedBytes === BUFFER_BYTES) await this.flushBuffer();
     }
     await yieldToUi(this.signal);
   }
 
-  private async flush(): Promise<void> {
+  private async flushBuffer(): Promise<void> {
     await this.file.write(this.buffer.slice(0, this.bufferedBytes));
     this.flushedBytes += this.bufferedBytes;
     this.bufferedBytes = 0;

@@ -52,7 +52,7 @@ export class PageFlow {
   private column: { page: OutputPage; frame: Frame } | null = null;
 
   /** With an `offsetPt` above 0, `form` shares the previous column and is blank above that offset. */
-  place(section: Section, form: Reference, links: readonly PrintedLink[], offsetPt: number): Position {
+  placeForm(section: Section, form: Reference, links: readonly PrintedLink[], offsetPt: number): Position {
     const { page, frame } = offsetPt > 0 && this.column ? this.column : this.startColumn(section);
     const pageIndex = this.pages.length - 1;
     page.placements.push({ form, frame });

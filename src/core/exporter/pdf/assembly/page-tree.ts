@@ -7,7 +7,7 @@ import type { OutputPage } from './page-flow';
 import type { PrintedLink } from './parse-printed-pdf';
 import { formatLiteralString, formatOperands, type Reference } from './pdf-syntax';
 
-export interface PageTree {
+interface PageTree {
   root: Reference;
   pages: Reference[];
 }

@@ -34,7 +34,7 @@ export interface PrintedPage {
 }
 
 /** A tick costs about a frame in React Native. The largest objects, fonts and pages, fill a time slice at this count. */
-const OBJECTS_PER_TICK = 75;
+const OBJECTS_PER_TICK = 30;
 
 /** The operators that show text or paint an image. */
 const VISIBLE_CONTENT_PATTERN = /\b(?:Tj|TJ|Do|BI)\b/;

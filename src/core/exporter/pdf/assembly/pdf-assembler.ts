@@ -10,7 +10,7 @@ import { writePageTree } from './page-tree';
 import type { PrintedPage } from './parse-printed-pdf';
 import { formatTextString } from './pdf-syntax';
 
-export interface AssemblyOptions extends PageOptions {
+interface AssemblyOptions extends PageOptions {
   title: string;
   direction: TextDirection;
   hasDaysInFooter: boolean;
@@ -55,7 +55,7 @@ export class PdfAssembler {
     for (const [index, page] of flowPages.entries()) {
       const offsetPt = index === 0 ? startOffsetPt : 0;
       const form = await copier.copyPage(page, offsetPt, page.mediaBox.height);
-      const position = this.flow.place(this.sections[sectionName], form, page.links, offsetPt);
+      const position = this.flow.placeForm(this.sections[sectionName], form, page.links, offsetPt);
       if (index === 0 && bookmarkTitle) this.bookmarks[sectionName].push({ title: bookmarkTitle, ...position });
     }
   }

@@ -1,5 +1,5 @@
 /** What a chunk holds so far. Bytes are counted as base64. */
-export interface ChunkLoad {
+export interface ChunkTotals {
   messageCount: number;
   characterCount: number;
   imageCount: number;
@@ -20,7 +20,7 @@ export const MIN_MESSAGE_COUNT_FOR_FONT_LIMIT = 500;
 /** From this fill level a chunk ends with the day, which makes the seam a natural break. */
 const DAY_BOUNDARY_FILL_LEVEL = 0.85;
 
-function getFillLevel({ messageCount, characterCount, imageCount, imageBytes, fontBytes }: ChunkLoad): number {
+function getFillLevel({ messageCount, characterCount, imageCount, imageBytes, fontBytes }: ChunkTotals): number {
   return Math.max(
     messageCount / MAX_MESSAGE_COUNT,
     characterCount / MAX_CHARACTER_COUNT,
@@ -31,6 +31,6 @@ function getFillLevel({ messageCount, characterCount, imageCount, imageBytes, fo
 }
 
 /** Returns true when the next message belongs in a new chunk. */
-export function isChunkFull(load: ChunkLoad, isAtDayBoundary: boolean): boolean {
-  return getFillLevel(load) >= (isAtDayBoundary ? DAY_BOUNDARY_FILL_LEVEL : 1);
+export function isChunkFull(totals: ChunkTotals, isAtDayBoundary: boolean): boolean {
+  return getFillLevel(totals) >= (isAtDayBoundary ? DAY_BOUNDARY_FILL_LEVEL : 1);
 }

@@ -11,9 +11,9 @@ import { createDayMarker } from '../markers';
 import type { PrintContext } from '../print-context';
 import { renderChunkDocument, renderMarker } from '../templates/print-document';
 import type { Chunk, ChunkSource } from './chunk';
-import { isChunkFull, type ChunkLoad } from './chunk-limits';
+import { isChunkFull, type ChunkTotals } from './chunk-limits';
 
-export type ChunkServices = Pick<CoreServices, 'files' | 'images' | 'fonts'>;
+type ChunkServices = Pick<CoreServices, 'files' | 'images' | 'fonts'>;
 
 /** An entry with all that its template needs. */
 interface Item {
@@ -38,15 +38,20 @@ function renderItem(context: PrintContext, { entry, previousMessage, media }: It
   return html`<div class="unbroken">${renderMarker(createDayMarker(getCalendarDate(entry.sentAt)))}${content}</div>`;
 }
 
-function addToLoad(load: ChunkLoad, fonts: FontCollector, message: DocumentMessage, media: EmbeddedMedia | null): void {
+function addToTotals(
+  totals: ChunkTotals,
+  fonts: FontCollector,
+  message: DocumentMessage,
+  media: EmbeddedMedia | null,
+): void {
   const faceCount = fonts.faces.size;
   fonts.addMessage(message);
-  if (fonts.faces.size !== faceCount) load.fontBytes = fonts.getEmbeddedBytes();
-  load.messageCount += 1;
-  load.characterCount += message.content.text.length;
+  if (fonts.faces.size !== faceCount) totals.fontBytes = fonts.getEmbeddedBytes();
+  totals.messageCount += 1;
+  totals.characterCount += message.content.text.length;
   if (media?.kind !== 'image') return;
-  load.imageCount += 1;
-  load.imageBytes += media.base64.length;
+  totals.imageCount += 1;
+  totals.imageBytes += media.base64.length;
 }
 
 /** Splits the entries into chunks and embeds their media on the way, so only one chunk's images are held. */
@@ -94,18 +99,18 @@ export class MessageChunks implements ChunkSource {
 
   private async readItems(fonts: FontCollector): Promise<Item[]> {
     const { exportDocument, signal } = this.context;
-    const load: ChunkLoad = { messageCount: 0, characterCount: 0, imageCount: 0, imageBytes: 0, fontBytes: 0 };
+    const totals: ChunkTotals = { messageCount: 0, characterCount: 0, imageCount: 0, imageBytes: 0, fontBytes: 0 };
     const items: Item[] = [];
     for (let entry; (entry = exportDocument.entries[this.entryIndex]); this.entryIndex += 1) {
       const { previousMessage } = this;
       let media: EmbeddedMedia | null = null;
       if (entry.type === 'message') {
-        if (isChunkFull(load, isDayStart(entry, previousMessage))) break;
+        if (isChunkFull(totals, isDayStart(entry, previousMessage))) break;
         if (entry.attachment?.file) {
           media = await embedMedia(this.services, entry.attachment, IMAGE_LIMITS);
           this.onMediaEmbedded();
         }
-        addToLoad(load, fonts, entry, media);
+        addToTotals(totals, fonts, entry, media);
         this.previousMessage = entry;
       }
       items.push({ entry, previousMessage, media });

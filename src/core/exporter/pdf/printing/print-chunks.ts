@@ -4,7 +4,7 @@ import type { PrintedChunk } from '../assembly/pdf-assembler';
 import type { Chunk, ChunkSource } from '../chunks/chunk';
 import type { Size } from '../page-geometry';
 
-export interface ChunkPipeline {
+interface ChunkPipeline {
   printPages(html: string, pageSize: Size): Promise<PrintedPage[]>;
   assembleChunk(chunk: PrintedChunk): Promise<void>;
   onPrinted(itemCount: number): void;
@@ -26,13 +26,18 @@ export async function printChunks(source: ChunkSource, pipeline: ChunkPipeline):
     return { sectionName, bookmarkTitle, startOffsetPt, pages };
   }
 
+  /** In sequence, because two loops that yield at the same time would both run before the UI does. */
+  async function assembleAndReadNext(printedChunk: PrintedChunk | null): Promise<Chunk | null> {
+    if (printedChunk) await pipeline.assembleChunk(printedChunk);
+    return source.readChunk();
+  }
+
   let chunk = await source.readChunk();
   let printedChunk: PrintedChunk | null = null;
   while (chunk) {
-    const steps: [Promise<PrintedChunk>, Promise<Chunk | null>, Promise<void> | null] = [
+    const steps: [Promise<PrintedChunk>, Promise<Chunk | null>] = [
       printChunk(chunk, printedChunk),
-      source.readChunk(),
-      printedChunk && pipeline.assembleChunk(printedChunk),
+      assembleAndReadNext(printedChunk),
     ];
     [printedChunk, chunk] = await waitForAll(steps);
   }

@@ -42,12 +42,12 @@ function runExclusively<Result>(printer: Printer, job: () => Promise<Result>, si
       clearInterval(timer);
       signal.removeEventListener('abort', handleAbort);
     }
-    function fail(error: unknown) {
+    function failJob(error: unknown) {
       stopWaiting();
       reject(error);
     }
     function handleAbort() {
-      fail(new AppError('cancelled', 'signal was aborted during a print'));
+      failJob(new AppError('cancelled', 'signal was aborted during a print'));
     }
     async function runJob() {
       if (isAbandoned) return;
@@ -57,10 +57,10 @@ function runExclusively<Result>(printer: Printer, job: () => Promise<Result>, si
 
     const timer = setInterval(() => {
       elapsedMs += TIMER_INTERVAL_MS;
-      if (elapsedMs >= PRINT_TIMEOUT_MS) fail(new AppError('printTimedOut', `no result after ${elapsedMs} ms`));
+      if (elapsedMs >= PRINT_TIMEOUT_MS) failJob(new AppError('printTimedOut', `no result after ${elapsedMs} ms`));
     }, TIMER_INTERVAL_MS);
     signal.addEventListener('abort', handleAbort);
-    lastJobs.set(printer, (lastJobs.get(printer) ?? Promise.resolve()).then(runJob).catch(fail));
+    lastJobs.set(printer, (lastJobs.get(printer) ?? Promise.resolve()).then(runJob).catch(failJob));
   });
 }
 
