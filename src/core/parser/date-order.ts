@@ -1,8 +1,8 @@
 import { DATE_ORDERS, type DateOrder } from '../chat/model';
 import { toAsciiDigits } from './digits';
-import type { HeaderDate } from './header-date';
 import { readMediaNameDate } from './media-names';
-import type { Header, TranscriptRecord } from './record';
+import type { Header } from './record';
+import { countRecords, listFirstRecords, type RecordSpan } from './record-spans';
 
 export interface DateOrderDecision {
   order: DateOrder;
@@ -16,12 +16,6 @@ export interface DateOrderHints {
   /** The device locale. */
   locale: string;
   isWebExport: boolean;
-}
-
-/** Consecutive records with one date. */
-interface DateSpan {
-  date: HeaderDate;
-  recordCount: number;
 }
 
 const MEDIA_SAMPLE_RECORD_COUNT = 10_000;
@@ -40,18 +34,8 @@ function getLocaleOrder(locale: string): DateOrder {
   return /11.*25/.test(toAsciiDigits(text)) ? 'MDY' : 'DMY';
 }
 
-function listDateSpans(records: readonly TranscriptRecord[]): DateSpan[] {
-  const spans: DateSpan[] = [];
-  let span: DateSpan | undefined;
-  records.forEach(({ header: { date } }) => {
-    if (span?.date === date) span.recordCount++;
-    else spans.push((span = { date, recordCount: 1 }));
-  });
-  return spans;
-}
-
 /** Only Korean, Basque and Nepali Android phones write a two-digit year first. */
-function listCandidateOrders({ date, hour }: Header, spans: DateSpan[], locale: string): DateOrder[] {
+function listCandidateOrders({ date, hour }: Header, spans: RecordSpan[], locale: string): DateOrder[] {
   if (date.shape.startsWith('first')) return ['YMD'];
   if (date.shape.startsWith('last') || hour.family !== 'dash') return ['DMY', 'MDY'];
   if (KOREAN_PATTERN.test(hour.words)) return ['YMD'];
@@ -61,16 +45,16 @@ function listCandidateOrders({ date, hour }: Header, spans: DateSpan[], locale: 
   return canStartWithYear ? [...DATE_ORDERS] : ['DMY', 'MDY'];
 }
 
-function countInvalidRecords(spans: DateSpan[], order: DateOrder): number {
-  return spans.reduce((sum, { date, recordCount }) => sum + (date.dayNumbers[order] === null ? recordCount : 0), 0);
+function countInvalidRecords(spans: RecordSpan[], order: DateOrder): number {
+  return countRecords(spans.filter(({ date }) => date.dayNumbers[order] === null));
 }
 
-function countMediaNameMatches(records: readonly TranscriptRecord[], order: DateOrder): number {
-  const sample = records.slice(0, MEDIA_SAMPLE_RECORD_COUNT);
+function countMediaNameMatches(spans: RecordSpan[], order: DateOrder): number {
+  const sample = listFirstRecords(spans, MEDIA_SAMPLE_RECORD_COUNT);
   return sample.filter(({ header, body }) => (readMediaNameDate(body) ?? NaN) === header.date.dayNumbers[order]).length;
 }
 
-function listDayNumbers(spans: DateSpan[], order: DateOrder): number[] {
+function listDayNumbers(spans: RecordSpan[], order: DateOrder): number[] {
   return spans.map(({ date }) => date.dayNumbers[order]).filter((dayNumber) => dayNumber !== null);
 }
 
@@ -90,13 +74,12 @@ function keepCheapest(orders: DateOrder[], getCost: (order: DateOrder) => number
   return orders.filter((_, index) => costs[index] === Math.min(...costs));
 }
 
-/** `records` is not empty, and its headers have one shape. */
-export function detectDateOrder(records: readonly TranscriptRecord[], hints: DateOrderHints): DateOrderDecision {
-  const spans = listDateSpans(records);
-  let orders = records[0] ? listCandidateOrders(records[0].header, spans, hints.locale) : [];
+/** `spans` is not empty, and its headers have one shape. */
+export function detectDateOrder(spans: RecordSpan[], hints: DateOrderHints): DateOrderDecision {
+  let orders = spans[0] ? listCandidateOrders(spans[0].records[0].header, spans, hints.locale) : [];
   orders = keepCheapest(orders, (order) => countInvalidRecords(spans, order));
   orders = keepCheapest(orders, (order) => Number(hints.isWebExport && order !== 'MDY'));
-  orders = keepCheapest(orders, (order) => -countMediaNameMatches(records, order));
+  orders = keepCheapest(orders, (order) => -countMediaNameMatches(spans, order));
   orders = keepCheapest(orders, (order) => countBackwardSteps(listDayNumbers(spans, order)));
   const canSwap = orders.includes('DMY') && orders.includes('MDY');
 

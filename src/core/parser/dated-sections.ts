@@ -4,10 +4,11 @@ import { yieldToUi } from '../tasks/task';
 import { detectDateOrder, type DateOrderDecision, type DateOrderHints } from './date-order';
 import { mergeUnterminatedRecords, splitIntoSections, type Section } from './pasted-headers';
 import { getPlatform } from './platform';
-import { appendAsContinuation, type RecordRun } from './record-runs';
+import type { TranscriptRecord } from './record';
 import type { ScannedTranscript } from './record-scanner';
+import { appendAsContinuation, countRecords, getFirstRecord, type SpanRun } from './record-spans';
 
-/** Each date of `records` is valid in `order`. */
+/** Each date of `spans` is valid in `order`. */
 export interface DatedSection extends Section, DateOrderDecision {}
 
 interface DatingOptions extends DateOrderHints {
@@ -18,34 +19,33 @@ interface DatingOptions extends DateOrderHints {
 /** More impossible dates than this are no pasted lines: the file mixes two date orders under one header shape. */
 const MAX_INVALID_DATE_COUNT = 10;
 
-function mergeInvalidDates(records: RecordRun, { order, invalidCount }: DateOrderDecision): RecordRun {
-  if (invalidCount === 0) return records;
-  const [first, ...others] = records;
-  if (
-    invalidCount > Math.min(MAX_INVALID_DATE_COUNT, records.length / 3) ||
-    first.header.date.dayNumbers[order] === null
-  ) {
-    throw new AppError('transcriptDatesInvalid', `${invalidCount} of ${records.length} dates are not ${order}`);
+function mergeInvalidDates(spans: SpanRun, { order, invalidCount }: DateOrderDecision): SpanRun {
+  if (invalidCount === 0) return spans;
+  const [firstSpan, ...otherSpans] = spans;
+  const recordCount = countRecords(spans);
+  if (invalidCount > Math.min(MAX_INVALID_DATE_COUNT, recordCount / 3) || firstSpan.date.dayNumbers[order] === null) {
+    throw new AppError('transcriptDatesInvalid', `${invalidCount} of ${recordCount} dates are not ${order}`);
   }
-  const validRecords: RecordRun = [first];
-  for (const record of others) {
-    if (record.header.date.dayNumbers[order] === null) appendAsContinuation(validRecords, [record]);
-    else validRecords.push(record);
+  const validSpans: SpanRun = [firstSpan];
+  for (const span of otherSpans) {
+    if (span.date.dayNumbers[order] === null) appendAsContinuation(validSpans, [span]);
+    else validSpans.push(span);
   }
-  return validRecords;
+  return validSpans;
 }
 
 /** Unknown words are harmless on a 24-hour clock. On a 12-hour clock they hide which half of the day is meant. */
-function assertKnownClock(records: RecordRun): void {
-  const { clock, words } = records[0].header.hour;
-  if (clock === 'unknown' && records.every(({ header: { hour } }) => hour.value >= 1 && hour.value <= 12)) {
+function assertKnownClock(spans: SpanRun): void {
+  const { clock, words } = getFirstRecord(spans).header.hour;
+  const fitsTwelveHourClock = ({ header: { hour } }: TranscriptRecord) => hour.value >= 1 && hour.value <= 12;
+  if (clock === 'unknown' && spans.every(({ records }) => records.every(fitsTwelveHourClock))) {
     throw new AppError('transcriptDatesInvalid', `day period "${words}" is unknown`);
   }
 }
 
 /** An ambiguous section takes the order that another section with the same date shape proves. */
 function shareDateOrders(sections: DatedSection[], orderOverride: DateOrder | null): DatedSection[] {
-  const getDateShape = ({ records }: DatedSection) => records[0].header.date.shape;
+  const getDateShape = ({ spans }: DatedSection) => spans[0].date.shape;
   const provenSections = sections.filter(({ isAmbiguous, order }) => !isAmbiguous && order !== 'YMD');
   const provenOrders = new Map(provenSections.map((section) => [getDateShape(section), section.order]));
   return sections.map((section) => {
@@ -60,13 +60,13 @@ function shareDateOrders(sections: DatedSection[], orderOverride: DateOrder | nu
 export async function findDatedSections(transcript: ScannedTranscript, options: DatingOptions, signal: AbortSignal) {
   const sections: DatedSection[] = [];
   for (const section of await splitIntoSections(transcript, options, signal)) {
-    let { records } = section;
-    if (transcript.hasCarriageReturns && getPlatform(records[0], options.isWebExport) === 'ios') {
-      records = await mergeUnterminatedRecords(records, transcript, options, signal);
+    let { spans } = section;
+    if (transcript.hasCarriageReturns && getPlatform(getFirstRecord(spans), options.isWebExport) === 'ios') {
+      spans = mergeUnterminatedRecords(spans, transcript, options);
     }
-    assertKnownClock(records);
-    const decision = detectDateOrder(records, options);
-    sections.push({ shape: section.shape, records: mergeInvalidDates(records, decision), ...decision });
+    assertKnownClock(spans);
+    const decision = detectDateOrder(spans, options);
+    sections.push({ shape: section.shape, spans: mergeInvalidDates(spans, decision), ...decision });
     await yieldToUi(signal);
   }
   return shareDateOrders(sections, options.dateOrder);

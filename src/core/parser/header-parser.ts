@@ -8,9 +8,8 @@ import type { Header } from './record';
 export interface HeaderParser {
   /** Parses the header of the line `text.slice(start, end)`. Returns null when it has no possible date and hour. */
   parseHeader(text: string, start: number, end: number): Header | null;
-  /** The distinct hours and date shapes of the headers so far. */
+  /** The distinct hours of the headers so far. */
   hours: HeaderHour[];
-  dateShapes: Set<string>;
 }
 
 /** What the headers of one day have in common when the date comes first. */
@@ -35,15 +34,10 @@ function deriveHeader({ header, dateText, knownHours }: DayTemplate, text: strin
 
 export function createHeaderParser(): HeaderParser {
   const hours: HeaderHour[] = [];
-  const dateShapes = new Set<string>();
   const getKnownHours = memoize(() => new Map<string, HeaderHour>());
-  let template: DayTemplate | null = null;
-
-  const getDate = memoize((text) => {
-    const date = parseHeaderDate(text);
-    if (date) dateShapes.add(date.shape);
-    return date;
-  });
+  const getDate = memoize(parseHeaderDate);
+  // An iPhone alternates between headers with and without a mark.
+  const templates: Record<'marked' | 'unmarked', DayTemplate | null> = { marked: null, unmarked: null };
 
   function addHour(knownHours: Map<string, HeaderHour>, hourText: string, match: HeaderMatch): HeaderHour | null {
     const hour = parseHeaderHour(match);
@@ -74,15 +68,18 @@ export function createHeaderParser(): HeaderParser {
       endingIndex,
       isMarked: hasMarkAt(line, 0),
     };
-    if (!isTimeFirst && isReusable(header)) template = { header, dateText: line.slice(0, dateLength), knownHours };
+    if (!isTimeFirst && isReusable(header)) {
+      templates[header.isMarked ? 'marked' : 'unmarked'] = { header, dateText: line.slice(0, dateLength), knownHours };
+    }
     return header;
   }
 
   return {
-    parseHeader: (text, start, end) =>
-      (template && deriveHeader(template, text, start)) ?? matchAndParse(text.slice(start, end)),
+    parseHeader(text, start, end) {
+      const template = hasMarkAt(text, start) ? templates.marked : templates.unmarked;
+      return (template && deriveHeader(template, text, start)) ?? matchAndParse(text.slice(start, end));
+    },
     hours,
-    dateShapes,
   };
 }
 

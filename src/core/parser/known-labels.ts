@@ -1,9 +1,8 @@
-import { forEachBatch } from '../tasks/batches';
 import { startsWithMark } from './direction-marks';
 import { parseLabel } from './labels';
 import { isEncryptionNotice } from './marker-stems';
 import { getRecordContent, type TranscriptRecord } from './record';
-import type { RecordRun } from './record-runs';
+import { forEachSpanBatch, getFirstRecord, listFirstRecords, type RecordSpan, type SpanRun } from './record-spans';
 
 /** A label, a mark, and a sentence that is too long for a placeholder. */
 const MARKED_NOTICE_PATTERN = /^(.{1,256}?):\s?[\u200e\u200f\u202b][^<\n]{40}/;
@@ -22,16 +21,16 @@ function readNoticeLabel(record: TranscriptRecord): string | null {
 }
 
 /** Returns the label of an iPhone's encryption notice, which is the chat's name. */
-export function findNoticeLabel(records: RecordRun): string | null {
+export function findNoticeLabel(spans: SpanRun): string | null {
   const isNotice = ({ body }: TranscriptRecord) => startsWithMark(body) && isEncryptionNotice(body);
-  return readNoticeLabel(records.slice(0, NOTICE_SEARCH_RECORD_COUNT).find(isNotice) ?? records[0]);
+  return readNoticeLabel(listFirstRecords(spans, NOTICE_SEARCH_RECORD_COUNT).find(isNotice) ?? getFirstRecord(spans));
 }
 
 /** Splits the records of a sender whose `name` contains `: ` again, after the whole name. */
-export async function applyLabelWithColon(records: TranscriptRecord[], name: string, signal: AbortSignal) {
+export async function applyLabelWithColon(spans: RecordSpan[], name: string, signal: AbortSignal) {
   const label = parseLabel(`${name}: `);
-  await forEachBatch(records, signal, (batch) => {
-    for (const record of batch) {
+  await forEachSpanBatch(spans, signal, (batch) => {
+    for (const record of batch.flatMap(({ records }) => records)) {
       const content = getRecordContent(record);
       if (!content.startsWith(`${name}:`)) continue;
       Object.assign(record, { label, body: content.slice(name.length + 1).replace(/^ /, '') });

@@ -1,6 +1,5 @@
 import type { Chat, DateOrder } from '../chat/model';
 import { AppError } from '../errors/app-error';
-import { forEachBatch } from '../tasks/batches';
 import type { Task } from '../tasks/task';
 import { identifyChat, readTemplateName } from './chat-identity';
 import type { FindFile } from './common-content';
@@ -12,6 +11,7 @@ import { isEncryptionNotice } from './marker-stems';
 import { createMessageBuilder, createTimeFormatter } from './message-builder';
 import { getPlatform } from './platform';
 import type { ScannedTranscript } from './record-scanner';
+import { countRecords, forEachSpanBatch, getFirstRecord } from './record-spans';
 import { applyMarkdown, readMarkdownChatName } from './web-markdown';
 
 export interface ParseOptions {
@@ -40,7 +40,7 @@ function hasMessageText(preamble: string): boolean {
 }
 
 function chooseLongerSection(first: DatedSection, second: DatedSection): DatedSection {
-  return second.records.length > first.records.length ? second : first;
+  return countRecords(second.spans) > countRecords(first.spans) ? second : first;
 }
 
 function createEmptyTranscriptError(preamble: string): AppError {
@@ -55,27 +55,28 @@ export async function parseTranscript(
   { fileNames, locale, dateOrder, markdown, findFile }: ParseOptions,
   { signal, onProgress }: Task<number>,
 ): Promise<Chat> {
-  const { preamble, records } = transcript;
+  const { preamble, spans } = transcript;
   const isWebExport =
-    records[0]?.header.hour.family === 'bracket' && (markdown !== null || isEncryptionNotice(preamble));
+    spans[0]?.records[0].header.hour.family === 'bracket' && (markdown !== null || isEncryptionNotice(preamble));
   const sections = await findDatedSections(transcript, { locale, isWebExport, dateOrder }, signal);
   const [firstSection] = sections;
   if (!firstSection) throw createEmptyTranscriptError(preamble);
 
-  const [firstRecord] = firstSection.records;
-  const noticeLabel = getPlatform(firstRecord, isWebExport) === 'ios' ? findNoticeLabel(firstSection.records) : null;
+  const firstRecord = getFirstRecord(firstSection.spans);
+  const noticeLabel = getPlatform(firstRecord, isWebExport) === 'ios' ? findNoticeLabel(firstSection.spans) : null;
   const nameWithColon = [noticeLabel, readTemplateName(fileNames)].find((name) => name?.includes(': '));
-  if (nameWithColon) await applyLabelWithColon(records, nameWithColon, signal);
+  if (nameWithColon) await applyLabelWithColon(spans, nameWithColon, signal);
   const isLeftToRight = firstRecord.body.startsWith('\u200e');
   const builder = createMessageBuilder({ findFile, hasDirectionMarks: transcript.hasDirectionMarks, isLeftToRight });
   if (hasMessageText(preamble)) builder.addSystemLine(preamble, createTimeFormatter(firstSection.order)(firstRecord));
 
+  const recordCount = countRecords(spans);
   let builtCount = 0;
   for (const section of sections) {
-    const addRecord = builder.createRecordAdder(section.order, getPlatform(section.records[0], isWebExport));
-    await forEachBatch(section.records, signal, (batch) => {
-      batch.forEach(addRecord);
-      onProgress((builtCount += batch.length) / records.length);
+    const addRecord = builder.createRecordAdder(section.order, getPlatform(getFirstRecord(section.spans), isWebExport));
+    await forEachSpanBatch(section.spans, signal, (batch) => {
+      for (const { records } of batch) records.forEach(addRecord);
+      onProgress((builtCount += countRecords(batch)) / recordCount);
     });
   }
   const { messages, participants } = builder.finish();
@@ -83,14 +84,14 @@ export async function parseTranscript(
 
   // The order that the user can swap is the one that the chat reports.
   const mainSection = sections.find(({ isAmbiguous }) => isAmbiguous) ?? sections.reduce(chooseLongerSection);
-  const platform = getPlatform(mainSection.records[0], isWebExport);
+  const platform = getPlatform(getFirstRecord(mainSection.spans), isWebExport);
   const declaredName = isWebExport ? readMarkdownChatName(markdown ?? '') : noticeLabel && toDisplayName(noticeLabel);
   return {
     ...identifyChat({ fileNames, declaredName }, participants, platform),
     platform,
     dateOrder: mainSection.order,
     isDateOrderAmbiguous: mainSection.isAmbiguous,
-    hasSeconds: sections.every((section) => section.records[0].header.hour.hasSeconds),
+    hasSeconds: sections.every((section) => getFirstRecord(section.spans).header.hour.hasSeconds),
     participants,
     messages,
   };

@@ -5,7 +5,7 @@ import { memoize } from './memoize';
 import type { Header, Minutes, TranscriptRecord } from './record';
 
 /** Reads the line `text.slice(start, end)`. Returns null when it does not start with a possible date and time. */
-type RecordReader = (text: string, start: number, end: number, followsBareLineFeed: boolean) => TranscriptRecord | null;
+type RecordReader = (text: string, start: number, end: number) => TranscriptRecord | null;
 
 const MINUTES_PATTERN = /^[0-5]\d:[0-5]\d$/;
 
@@ -41,7 +41,7 @@ export function createRecordReader({ parseHeader }: HeaderParser): RecordReader 
   }
 
   // Most lines repeat the previous header but for its minutes, and a recent label. They need no parsing.
-  return (text, start, end, followsBareLineFeed) => {
+  return (text, start, end) => {
     let header = previousHeader;
     if (
       !header ||
@@ -60,6 +60,6 @@ export function createRecordReader({ parseHeader }: HeaderParser): RecordReader 
     const isRecent = recentLabel && labelStart < end && text.startsWith(recentLabel.text, labelStart);
     const label = isRecent ? recentLabel : readLabel(text.slice(labelStart, end));
     const body = text.slice(label ? labelStart + label.text.length : labelStart, end);
-    return { header, minutes, label, body, followsBareLineFeed };
+    return { header, minutes, label, body };
   };
 }

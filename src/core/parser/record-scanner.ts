@@ -1,15 +1,14 @@
 import { resolveEmptyDayPeriods } from './header-hour';
 import { createHeaderParser } from './header-parser';
-import type { TranscriptRecord } from './record';
+import { hasSameShape, type Header, type TranscriptRecord } from './record';
 import { createRecordReader } from './record-reader';
+import { MAX_SPAN_RECORD_COUNT, type RecordSpan } from './record-spans';
 
 export interface ScannedTranscript {
   /** The text before the first header. */
   preamble: string;
   /** Includes the headers that users pasted into their messages. */
-  records: TranscriptRecord[];
-  /** True when no header differs in shape from another. */
-  hasOneShape: boolean;
+  spans: RecordSpan[];
   hasCarriageReturns: boolean;
   /** True when a CR precedes a continuation line, which an iPhone does not write. */
   hasReturnsInsideRecords: boolean;
@@ -34,8 +33,10 @@ function findCharacter(text: string, character: string, start: number): number {
 export function createRecordScanner(): RecordScanner {
   const headerParser = createHeaderParser();
   const readRecord = createRecordReader(headerParser);
-  const records: TranscriptRecord[] = [];
+  const spans: RecordSpan[] = [];
   const preamble = { body: '' };
+  let currentSpan: RecordSpan | null = null;
+  let currentHeader: Header | null = null;
   let currentRecord = preamble;
   let partialLine = '';
   let lineCount = 0;
@@ -43,6 +44,23 @@ export function createRecordScanner(): RecordScanner {
   let hasCarriageReturns = false;
   let hasReturnsInsideRecords = false;
   let hasDirectionMarks = false;
+
+  function addRecord(record: TranscriptRecord): void {
+    const { header } = record;
+    if (
+      currentSpan?.followsBareLineFeed === followsBareLineFeed &&
+      currentSpan.records.length < MAX_SPAN_RECORD_COUNT &&
+      (header === currentHeader ||
+        (header.date === currentSpan.date && hasSameShape(header, currentSpan.records[0].header)))
+    ) {
+      currentSpan.records.push(record);
+    } else {
+      currentSpan = { date: header.date, followsBareLineFeed, records: [record] };
+      spans.push(currentSpan);
+    }
+    currentHeader = header;
+    currentRecord = record;
+  }
 
   /** Scans `text` from `start` to `end`, where a line ends. A line ends in LF, CRLF or CR. */
   function scanLines(text: string, start: number, end: number): void {
@@ -53,12 +71,11 @@ export function createRecordScanner(): RecordScanner {
       if (returnIndex < lineStart) returnIndex = findCharacter(text, '\r', lineStart);
       const endsInReturn = returnIndex < feedIndex;
       const lineEnd = endsInReturn ? returnIndex : feedIndex;
-      const record = readRecord(text, lineStart, lineEnd, followsBareLineFeed);
+      const record = readRecord(text, lineStart, lineEnd);
       if (record) {
-        records.push(record);
-        currentRecord = record;
+        addRecord(record);
       } else {
-        hasReturnsInsideRecords ||= !followsBareLineFeed && lineEnd > lineStart && records.length > 0;
+        hasReturnsInsideRecords ||= !followsBareLineFeed && lineEnd > lineStart && spans.length > 0;
         currentRecord.body += `\n${text.slice(lineStart, lineEnd)}`;
       }
 
@@ -86,23 +103,14 @@ export function createRecordScanner(): RecordScanner {
         partialLine = '';
       }
       partialLine += text.slice(lastLineEnd);
-      const isAndroid = records.at(-1)?.header.hour.family === 'dash';
+      const isAndroid = currentHeader?.hour.family === 'dash';
       if (!isAndroid) hasDirectionMarks ||= text.includes('\u200e') || text.includes('\u200f');
     },
     getLineCount: () => lineCount,
     finish() {
       scanPartialLine('');
-      const { hours, dateShapes } = headerParser;
-      resolveEmptyDayPeriods(hours);
-      const hasOneShape = dateShapes.size === 1 && new Set(hours.map(({ shape, clock }) => shape + clock)).size === 1;
-      return {
-        preamble: preamble.body.trim(),
-        records,
-        hasOneShape,
-        hasCarriageReturns,
-        hasReturnsInsideRecords,
-        hasDirectionMarks,
-      };
+      resolveEmptyDayPeriods(headerParser.hours);
+      return { preamble: preamble.body.trim(), spans, hasCarriageReturns, hasReturnsInsideRecords, hasDirectionMarks };
     },
   };
 }

@@ -28,8 +28,15 @@ export interface TranscriptRecord {
   minutes: Minutes;
   label: Label | null;
   body: string;
-  /** True when the previous line ended in LF without CR. */
-  followsBareLineFeed: boolean;
+}
+
+/** A header of another shape than its neighbours was pasted into a message, or starts another export. */
+export function hasSameShape(first: Header, second: Header): boolean {
+  return (
+    first.date.shape === second.date.shape &&
+    first.hour.shape === second.hour.shape &&
+    first.hour.clock === second.hour.clock
+  );
 }
 
 /** Returns the text after the header. */
