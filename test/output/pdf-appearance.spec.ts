@@ -99,6 +99,18 @@ test('a photo is turned by its EXIF orientation', async ({ exportPdf, services }
   expect(height / width).toBeCloseTo(2, 1);
 });
 
+test('a scrolling screenshot is as wide as a screenshot of one screen', async ({ exportPdf, services }) => {
+  const widthsPx: number[] = [];
+  for (const height of [800, 1800]) {
+    const image = sharp({ create: { width: 360, height, channels: 3, background: 'red' } });
+    const media = await writeMedia(services.files, 'photo', `${height}.jpg`, await image.jpeg().toBuffer());
+    const { filePath } = await exportPdf(buildChat([{ media }]), { cover: false });
+    widthsPx.push(measureRedArea(await renderPdfPage(filePath, 1)).width);
+  }
+
+  expect(widthsPx[1] / widthsPx[0]).toBeCloseTo(1, 1);
+});
+
 test('a sticker keeps its transparency', async ({ exportPdf, services }) => {
   const image = sharp({ create: { width: 100, height: 100, channels: 4, background: 'red' } });
   const content = await image.extend({ left: 100, background: '#FF000000' }).webp({ lossless: true }).toBuffer();

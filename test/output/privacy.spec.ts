@@ -25,6 +25,8 @@ const NUMBERS_TRANSCRIPT = `15/03/2024, 09:00 - \u202a${SENDER}\u202c added +44 
 15/03/2024, 09:01 - ${SENDER}: Ring me on 07700 *900*\u00a0123 before 20/03/2024
 15/03/2024, 09:02 - Ana: @447700900123 try https://wa.me/447700900456 or https://example.com/help
 15/03/2024, 09:03 - Ana: Or 447700900456@example.com, or (07700) 900\u2011456, or ٠٧٧٠٠٩٠٠٤٥٦
+15/03/2024, 09:03 - Ana: Or ⓪⑦⑦⓪⓪ ⑨⓪⓪④⑤⑥, or 07700
+900456
 15/03/2024, 09:04 - Ana: +44 7700 900456.vcf (file attached)
 15/03/2024, 09:05 - ${SENDER}: ${PHOTO_NAME} (file attached)
 The van of 07700.900.456
@@ -118,7 +120,7 @@ for (const [outputName, outputOptions] of Object.entries(OUTPUTS)) {
 
     expect(text).toContain('Ring me on Participant 1 before 20/03/2024');
     expect(text).toContain(PHOTO_NAME);
-    expect(allText.replaceAll(computeSha256(NUMBERS_TRANSCRIPT), '')).not.toMatch(/7700|900\W*(123|456)|[٠-٩]/);
+    expect(allText.replaceAll(computeSha256(NUMBERS_TRANSCRIPT), '')).not.toMatch(/7700|900\W*(123|456)|[٠-٩⓪-⓿①-⑨]/);
     expect(linkUrls).toEqual(['https://example.com/help']);
     expect(rawBytes.toString('latin1')).not.toMatch(/7700 ?900/);
   });

@@ -19,7 +19,8 @@ interface SizeModel {
   fixedBytes: number;
   bytesPerMessage: number;
   bytesPerCharacter: number;
-  estimateFontBytes(messages: readonly Message[]): number;
+  /** Output bytes per base64 byte of a font slice. A page embeds the slice, and a PDF only the glyphs that it uses. */
+  fontFactor: number;
   /** Output bytes per byte of a photo. A large photo is scaled down to about `maxPhotoBytes`. */
   photoFactor: number;
   maxPhotoBytes: number;
@@ -30,24 +31,11 @@ interface SizeModel {
 
 const BASE64_FACTOR = 4 / 3;
 
-/** A page embeds whole font slices, so one flag emoji or a few Chinese characters can outweigh all of its text. */
-function estimateWebFontBytes(messages: readonly Message[]): number {
-  const fonts = new FontCollector(new FontSelector([]), 'sans');
-  const step = Math.ceil(messages.length / FONT_SAMPLE_MESSAGE_COUNT);
-  for (let index = 0; index < messages.length; index += step) {
-    fonts.addText(messages[index]?.body.slice(0, FONT_SAMPLE_TEXT_LENGTH) ?? '');
-  }
-  const unsampledCount = Math.max(0, messages.length - FONT_SAMPLE_MESSAGE_COUNT);
-  return (
-    fonts.getEmbeddedBytes() + Math.min(unsampledCount * FONT_BYTES_PER_UNSAMPLED_MESSAGE, MAX_UNSAMPLED_FONT_BYTES)
-  );
-}
-
 const WEB_MODEL: SizeModel = {
   fixedBytes: 60_000,
   bytesPerMessage: 125,
   bytesPerCharacter: 1.3,
-  estimateFontBytes: estimateWebFontBytes,
+  fontFactor: 1,
   photoFactor: BASE64_FACTOR,
   maxPhotoBytes: 400_000 * BASE64_FACTOR,
   stickerBytes: 50_000 * BASE64_FACTOR,
@@ -58,8 +46,7 @@ const PDF_BUBBLE_MODEL: SizeModel = {
   fixedBytes: 40_000,
   bytesPerMessage: 350,
   bytesPerCharacter: 3,
-  // A PDF embeds only the glyphs that it uses.
-  estimateFontBytes: ({ length }) => Math.min(length * 1000, 100_000),
+  fontFactor: 0.07,
   photoFactor: 0.35,
   maxPhotoBytes: 120_000,
   stickerBytes: 40_000,
@@ -80,6 +67,22 @@ function estimateMediaBytes({ type, file }: Media, options: ExportOptions, model
   return type === 'voice' ? file.bytes * model.voiceFactor : 0;
 }
 
+/** One flag emoji or a few Chinese characters need font slices that outweigh the text of most chats. */
+function estimateFontBytes(messages: readonly Message[]): number {
+  const sampleCount = Math.min(messages.length, FONT_SAMPLE_MESSAGE_COUNT);
+  const texts = Array.from({ length: sampleCount }, (_, index) => {
+    const message = messages[Math.floor((index * messages.length) / sampleCount)];
+    return message?.body.slice(0, FONT_SAMPLE_TEXT_LENGTH) ?? '';
+  });
+  const fonts = new FontCollector(
+    new FontSelector(texts.map((text) => ({ type: 'message', content: { text } }))),
+    'sans',
+  );
+  fonts.addText(texts.join('\n'));
+  const unsampledBytes = (messages.length - sampleCount) * FONT_BYTES_PER_UNSAMPLED_MESSAGE;
+  return fonts.getEmbeddedBytes() + Math.min(unsampledBytes, MAX_UNSAMPLED_FONT_BYTES);
+}
+
 /** Reads no file and scans only a sample of the text, so it can run on every change of the options. */
 export function estimateExportBytes(selectedMessages: readonly Message[], options: ExportOptions): number {
   const model = getSizeModel(options);
@@ -91,7 +94,7 @@ export function estimateExportBytes(selectedMessages: readonly Message[], option
   }
   const messageCount = selectedMessages.length;
   const textBytes = messageCount * model.bytesPerMessage + characterCount * model.bytesPerCharacter;
-  const fontBytes = model.estimateFontBytes(selectedMessages);
+  const fontBytes = estimateFontBytes(selectedMessages) * model.fontFactor;
   return Math.round(model.fixedBytes + textBytes + fontBytes + mediaBytes);
 }
 

@@ -1,9 +1,8 @@
-import type { DocumentEntry } from '../document/model';
 import { findEmojiSlices, isEmojiCharacter, listEmojiSequences } from './emoji-slices';
 import { ALPHABETIC_FAMILIES, type CjkFamily } from './font-families';
 import { FONT_SLICES, type FontFamily } from './font-manifest.generated';
 import type { FontSlice, Typeface } from './model';
-import { rankCjkFamilies } from './rank-cjk-families';
+import { rankCjkFamilies, type TextEntry } from './rank-cjk-families';
 import { coversText } from './slice-coverage';
 
 const MAX_ASCII_CODE = 0x7f;
@@ -24,7 +23,7 @@ function findSlice(families: readonly FontFamily[], character: string): FontSlic
 
 /** Maps text to the slices that a browser would draw it with. It caches, so one selector serves a whole export. */
 export class FontSelector {
-  private readonly entries: readonly DocumentEntry[];
+  private readonly entries: readonly TextEntry[];
   private readonly characterFonts: Record<Typeface, Map<number, CharacterFont>> = {
     sans: new Map(),
     serif: new Map(),
@@ -33,7 +32,7 @@ export class FontSelector {
   private readonly emojiSlices = new Map<string, FontSlice[]>();
   private cjkFamilies: CjkFamily[] | null = null;
 
-  constructor(entries: readonly DocumentEntry[]) {
+  constructor(entries: readonly TextEntry[]) {
     this.entries = entries;
   }
 

@@ -1,5 +1,7 @@
-import type { DocumentEntry } from '../document/model';
 import { CJK_FAMILIES, type CjkFamily } from './font-families';
+
+/** The part of a `DocumentEntry` that the ranking reads. */
+export type TextEntry = { type: 'gap' } | { type: 'message'; content: { text: string } };
 
 const SAMPLE_MESSAGE_COUNT = 300;
 const SAMPLE_TEXT_LENGTH = 500;
@@ -14,7 +16,7 @@ const MARKER_PATTERNS: Record<CjkFamily, RegExp> = {
   'Noto Sans KR': /[\u3131-\u318E\uAC00-\uD7A3]/g,
 };
 
-function sampleCjkText(entries: readonly DocumentEntry[]): string {
+function sampleCjkText(entries: readonly TextEntry[]): string {
   const texts: string[] = [];
   for (const entry of entries) {
     if (entry.type !== 'message' || !CJK_PATTERN.test(entry.content.text)) continue;
@@ -24,7 +26,7 @@ function sampleCjkText(entries: readonly DocumentEntry[]): string {
 }
 
 /** The languages share Han characters but draw them differently, so the family of the chat's language comes first. */
-export function rankCjkFamilies(entries: readonly DocumentEntry[]): CjkFamily[] {
+export function rankCjkFamilies(entries: readonly TextEntry[]): CjkFamily[] {
   const sample = sampleCjkText(entries);
   return CJK_FAMILIES.map((family) => ({ family, markerCount: sample.match(MARKER_PATTERNS[family])?.length ?? 0 }))
     .sort((first, second) => second.markerCount - first.markerCount)

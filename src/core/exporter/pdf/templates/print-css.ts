@@ -27,14 +27,19 @@ const SMALL_OUTPUT_CSS = `
 .gap::before, .gap::after { border-top: .75pt solid var(--muted); }
 `;
 
+/** An image that is narrower than a phone's screenshot keeps that width and grows in height, up to most of a column. */
+const PHOTO_CSS = `
+.photo { --photo-height: clamp(var(--usual-photo-height), var(--usual-photo-height) * .45 / var(--ratio), 540pt); }
+`;
+
 const BUBBLES_CSS = `
-:root { --bubble-width: 76%; --photo-width: 220pt; --photo-height: 220pt; --sticker-size: 80pt; }
+:root { --bubble-width: 76%; --photo-width: 220pt; --usual-photo-height: 220pt; --sticker-size: 80pt; }
 `;
 
 const TWO_COLUMN_CSS = `
 :root {
   --bubble-width: 92%; --bubble-padding: .32em .65em; --bubble-gap: .32em;
-  --photo-width: 170pt; --photo-height: 170pt; --sticker-size: 64pt;
+  --photo-width: 170pt; --usual-photo-height: 170pt; --sticker-size: 64pt;
 }
 body { line-height: 1.33; }
 .day { padding: .6em 0; }
@@ -60,7 +65,7 @@ function renderTableCss(exportDocument: ExportDocument): string {
   --number-width: ${Math.max(1.8, String(largestNumber).length * 0.66)}em;
   --sender-width: min(${Math.max(3.8, longestNameLength * 0.62)}em, 12em, 18%);
   --date-width: min(${dateWidthEm + timeWidthEm}em, 28%);
-  --photo-width: 160pt; --photo-height: 120pt; --sticker-size: 48pt; --row-padding: .28em 0;
+  --photo-width: 160pt; --usual-photo-height: 120pt; --sticker-size: 48pt; --row-padding: .28em 0;
 }
 body { line-height: 1.33; }
 .row > :not(.body), .row-header > .body { font-size: .84em; line-height: calc(1.33 / .84); }
@@ -76,5 +81,5 @@ body { font-size: ${textSizePt * (pdfLayout === 'twoColumn' ? TWO_COLUMN_TEXT_SC
 .row-header { height: ${geometry.tableHeader?.heightPt ?? 0}pt; align-items: flex-end; white-space: nowrap; }
 `;
   const layoutCss = { bubbles: () => BUBBLES_CSS, twoColumn: () => TWO_COLUMN_CSS, table: renderTableCss };
-  return PAGINATION_CSS + TEXT_CSS + SMALL_OUTPUT_CSS + sizeCss + layoutCss[pdfLayout](exportDocument);
+  return PAGINATION_CSS + TEXT_CSS + SMALL_OUTPUT_CSS + PHOTO_CSS + sizeCss + layoutCss[pdfLayout](exportDocument);
 }
