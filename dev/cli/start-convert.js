@@ -8,6 +8,9 @@ const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 const BUNDLE_PATH = path.join(PROJECT_DIRECTORY, 'dev/dist/convert.js');
 const SOURCES_PATH = `${BUNDLE_PATH}.sources.json`;
 
+/** These load on first use, so a run that does not need them does not compile them. */
+const LAZY_PACKAGES = ['@cantoo/pdf-lib', 'mediabunny', 'sharp', 'yauzl', 'zod'];
+
 function getModifiedAtMs(sourcePath) {
   return statSync(path.resolve(PROJECT_DIRECTORY, sourcePath), { throwIfNoEntry: false })?.mtimeMs;
 }
@@ -33,7 +36,7 @@ function buildBundle() {
     bundle: true,
     platform: 'node',
     target: 'node20',
-    packages: 'external',
+    external: LAZY_PACKAGES,
     supported: { 'dynamic-import': false },
     metafile: true,
     write: false,

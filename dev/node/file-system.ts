@@ -1,56 +1,58 @@
 import { createHash } from 'node:crypto';
-import { appendFileSync, closeSync, createReadStream, existsSync, openSync, readSync, statSync } from 'node:fs';
-import { open, readdir, readFile, rename, rm, statfs } from 'node:fs/promises';
+import fs from 'node:fs';
 import { pathToFileURL } from 'node:url';
 
 import type { FileSystem } from '../../src/services/file-system';
 import { listFilesRecursively } from './list-files';
 import type { StorageRoot } from './storage-root';
 
+/** Small operations are synchronous, as on the phone: a round trip through the thread pool takes longer than they do. */
 export function createNodeFileSystem({ directory, resolvePath, prepareOutputPath }: StorageRoot): FileSystem {
   return {
     async getInfo(path) {
-      const stats = statSync(resolvePath(path), { throwIfNoEntry: false });
+      const stats = fs.statSync(resolvePath(path), { throwIfNoEntry: false });
       if (!stats) return null;
       return { isDirectory: stats.isDirectory(), bytes: stats.isFile() ? stats.size : 0, modifiedAtMs: stats.mtimeMs };
     },
     async listNames(path) {
-      return existsSync(resolvePath(path)) ? readdir(resolvePath(path)) : [];
+      return fs.existsSync(resolvePath(path)) ? fs.readdirSync(resolvePath(path)) : [];
     },
     async listFiles(path) {
-      return existsSync(resolvePath(path)) ? listFilesRecursively(resolvePath(path)) : [];
+      return fs.existsSync(resolvePath(path)) ? listFilesRecursively(resolvePath(path)) : [];
     },
-    // Synchronous, as on the phone: three thread-pool round trips would take longer than the read.
     async readRange(path, offset, length) {
-      const descriptor = openSync(resolvePath(path), 'r');
+      const descriptor = fs.openSync(resolvePath(path), 'r');
       try {
         const bytes = new Uint8Array(length);
-        return bytes.subarray(0, readSync(descriptor, bytes, 0, length, offset));
+        return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, offset));
       } finally {
-        closeSync(descriptor);
+        fs.closeSync(descriptor);
       }
     },
     async readBase64(path) {
-      return readFile(resolvePath(path), 'base64');
+      return fs.readFileSync(resolvePath(path), 'base64');
     },
     async computeSha256(path) {
       const hash = createHash('sha256');
-      for await (const chunk of createReadStream(resolvePath(path), { highWaterMark: 1 << 20 })) hash.update(chunk);
+      for await (const chunk of fs.createReadStream(resolvePath(path), { highWaterMark: 1 << 20 })) hash.update(chunk);
       return hash.digest('hex');
     },
     async openWriter(path) {
-      const handle = await open(await prepareOutputPath(path), 'w');
-      return { write: async (data) => appendFileSync(handle.fd, data), close: () => handle.close() };
+      const descriptor = fs.openSync(await prepareOutputPath(path), 'w');
+      return {
+        write: async (data) => fs.appendFileSync(descriptor, data),
+        close: async () => fs.closeSync(descriptor),
+      };
     },
     async move(source, destination) {
-      if (existsSync(resolvePath(destination))) throw new Error(`destination "${destination}" already exists`);
-      await rename(resolvePath(source), await prepareOutputPath(destination));
+      if (fs.existsSync(resolvePath(destination))) throw new Error(`destination "${destination}" already exists`);
+      fs.renameSync(resolvePath(source), await prepareOutputPath(destination));
     },
     async delete(path) {
-      await rm(resolvePath(path), { recursive: true, force: true });
+      await fs.promises.rm(resolvePath(path), { recursive: true, force: true });
     },
     async getFreeBytes() {
-      const { bavail, bsize } = await statfs(directory);
+      const { bavail, bsize } = fs.statfsSync(directory);
       return bavail * bsize;
     },
     getUri: (path) => pathToFileURL(resolvePath(path)).href,

@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 
 import type { FontAssets } from '../../src/services/rendering';
 
@@ -8,5 +8,5 @@ function resolveFontPath(fontId: string): string {
 }
 
 export const nodeFontAssets: FontAssets = {
-  readFontBase64: async (fontId) => readFile(resolveFontPath(fontId), 'base64'),
+  readFontBase64: async (fontId) => readFileSync(resolveFontPath(fontId), 'base64'),
 };

@@ -1,4 +1,4 @@
-import { mkdir } from 'node:fs/promises';
+import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
 import type { StoragePath } from '../../src/services/file-system';
@@ -25,7 +25,7 @@ export function createStorageRoot(rootDirectory: string): StorageRoot {
 
   async function prepareOutputPath(storagePath: StoragePath): Promise<string> {
     const absolutePath = resolvePath(storagePath);
-    await mkdir(path.dirname(absolutePath), { recursive: true });
+    mkdirSync(path.dirname(absolutePath), { recursive: true });
     return absolutePath;
   }
 
