@@ -1,7 +1,7 @@
 import { findMatchRanges, foldText, replaceLineBreaks } from '../../src/core/chat/search-folding';
 
 /** Times, labels, sender names and quotes are not what the sender wrote. */
-const SEARCHABLE_SELECTOR = '.text, .poll li > span, .tile b, .placeholder small';
+const SEARCHABLE_SELECTOR = '.text, .poll li > span, .tile b, .file-name, .placeholder small';
 const IGNORED_SELECTOR = '.meta, .edited';
 
 function listTextNodes(element: Element): Text[] {

@@ -1,4 +1,4 @@
-import type { ImageType } from 'image-dimensions';
+import { imageDimensionsFromData, type ImageType } from 'image-dimensions';
 
 import type { FileSystem } from '../../services/file-system';
 import { isJpegTransposed } from './jpeg-orientation';
@@ -23,8 +23,6 @@ const NO_METADATA: MediaMetadata = { durationSec: null, widthPx: null, heightPx:
 const IMAGE_HEADER_READ_BYTES = [4 * 1024, 128 * 1024, 2 * 1024 * 1024];
 
 async function readImageMetadata(files: RangeReader, file: MediaFile): Promise<MediaMetadata> {
-  // Node is slow to load an ES module, and many chats have no images.
-  const { imageDimensionsFromData } = await import('image-dimensions');
   for (const length of IMAGE_HEADER_READ_BYTES) {
     const header = await files.readRange(file.path, 0, length);
     const { width, height, type } = imageDimensionsFromData(header) ?? {};

@@ -1,3 +1,4 @@
+import { getChosenFileName } from '../parser/media-names';
 import { yieldToUi } from '../tasks/task';
 import { prependCallerName } from './call-notice';
 import { getFormattedText } from './formatted-text';
@@ -16,9 +17,8 @@ type FoldedBatch = string[];
 
 const foldedBatchCache = new WeakMap<readonly Message[], FoldedBatch[]>();
 
-/** Returns the file name if a person chose it. The other names are generated, such as `IMG-20240315-WA0001.jpg`. */
 export function getSearchedFileName(media: Media | null): string | null {
-  return media?.type === 'document' || media?.type === 'contact' ? media.fileName : null;
+  return media && getChosenFileName(media);
 }
 
 function listSearchedFields(message: Message): string[] {

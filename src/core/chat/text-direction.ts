@@ -9,7 +9,8 @@ const LETTER_PATTERN = /(?!\u2139)\p{L}/u;
 /** Returns the direction of the first letter, or `ltr` when `text` has none. */
 export function getTextDirection(text: string): TextDirection {
   const firstCharacter = text.charAt(0);
-  if (firstCharacter >= 'A' && firstCharacter <= 'Z') return 'ltr';
+  if ((firstCharacter >= 'A' && firstCharacter <= 'Z') || (firstCharacter >= 'a' && firstCharacter <= 'z'))
+    return 'ltr';
   const firstLetter = LETTER_PATTERN.exec(text)?.[0];
   return firstLetter && RTL_BLOCK_PATTERN.test(firstLetter) ? 'rtl' : 'ltr';
 }

@@ -1,4 +1,4 @@
-import type { MediaType } from '../chat/model';
+import type { Media, MediaType } from '../chat/model';
 import { toDayNumber, type DayNumber } from './calendar';
 
 /** The type tags in the file names that the messenger generates, as regular expression alternatives. */
@@ -64,7 +64,8 @@ export function readMediaNameDate(text: string): DayNumber | null {
   return year ? toDayNumber(Number(year), Number(month), Number(day)) : null;
 }
 
-/** False for a file that was sent as a document, whose name is part of the message. */
-export function isGeneratedName(fileName: string): boolean {
-  return ANDROID_NAME_PATTERN.test(fileName) || IOS_NAME_PATTERN.test(fileName);
+/** Returns the name of a file that was sent as a document, which is part of the message. Other names are generated. */
+export function getChosenFileName({ type, fileName }: Pick<Media, 'type' | 'fileName'>): string | null {
+  if (fileName === null || type === 'document') return fileName;
+  return ANDROID_NAME_PATTERN.test(fileName) || IOS_NAME_PATTERN.test(fileName) ? null : fileName;
 }

@@ -22,14 +22,20 @@ describe('searchMessages', () => {
     expect(await findIndexes(messages, '*')).toEqual([1]);
   });
 
-  it('searches poll options and chosen file names, but not generated ones', async () => {
+  it('searches poll options and chosen file names', async () => {
     const { messages } = buildChat([
       { body: 'Dinner?', pollOptions: [{ label: 'Pizza', votes: 1 }] },
       { media: { type: 'document', fileName: 'Pizza menu.pdf', file: null } },
       { media: { type: 'photo', fileName: 'pizza.jpg', file: null } },
     ]);
 
-    expect(await findIndexes(messages, 'pizza')).toEqual([0, 1]);
+    expect(await findIndexes(messages, 'pizza')).toEqual([0, 1, 2]);
+  });
+
+  it('does not search generated file names', async () => {
+    const { messages } = buildChat([{ media: { type: 'photo', fileName: 'IMG-20240315-WA0001.jpg', file: null } }]);
+
+    expect(await findIndexes(messages, '2024')).toEqual([]);
   });
 
   it('finds a call by the name of the caller', async () => {

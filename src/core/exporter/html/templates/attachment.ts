@@ -1,7 +1,7 @@
 import { MEDIA_LABELS } from '../../../chat/media-labels';
 import type { MediaType } from '../../../chat/model';
 import { formatBytes, formatDuration } from '../../../format/quantities';
-import { isGeneratedName } from '../../../parser/media-names';
+import { getChosenFileName } from '../../../parser/media-names';
 import type { DocumentAttachment } from '../../document/model';
 import type { EmbeddedImage, EmbeddedMedia } from '../embed-media';
 import { html, SafeHtml } from '../safe-html';
@@ -17,9 +17,9 @@ function renderImage(type: MediaType, { format, base64, widthPx, heightPx }: Emb
   return html`<label class="photo${format === 'png' && ' transparent'}" style="--ratio:${ratio}"><input type="checkbox" aria-label="Enlarge photo">${image}</label>`;
 }
 
-/** The name of a photo or a recording that was sent as a document is part of the message. */
-function renderChosenName({ fileName }: DocumentAttachment): SafeHtml | null {
-  return fileName === null || isGeneratedName(fileName) ? null : html`<small class="file-name">${fileName}</small>`;
+function renderChosenName(attachment: DocumentAttachment): SafeHtml | null {
+  const fileName = getChosenFileName(attachment);
+  return fileName === null ? null : html`<small class="file-name">${fileName}</small>`;
 }
 
 function describeFile({ type, file }: DocumentAttachment, durationSec: number | null): string {
