@@ -8,7 +8,7 @@ import { buildTitle } from './build-title';
 import { listNotes } from './describe-options';
 import { createDocumentContext, type DocumentContext, type DocumentSource } from './document-context';
 import type { DocumentMessage, DocumentSummary, ExportDocument } from './model';
-import { containsLetter } from './participant-index';
+import { containsLetter } from './name-finder';
 import { throwIfSelectionInvalid } from './select-messages';
 
 export interface DocumentRequest extends DocumentSource {

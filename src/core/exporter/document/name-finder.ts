@@ -8,7 +8,12 @@ export interface NameMatch<Value> extends TextRange {
 const WORD_CHARACTER_PATTERN = /[\p{Lu}\p{Ll}\p{Nd}]/u;
 const NON_BREAKING_SPACE_PATTERN = /[\u00a0\u202f]/g;
 const NAME_CONTINUATION_PATTERN = /^ \p{Lu}/u;
+const LETTER_PATTERN = /\p{L}/u;
 const KEY_LENGTH = 2;
+
+export function containsLetter(text: string): boolean {
+  return LETTER_PATTERN.test(text);
+}
 
 /** Keeps the length of `text`. */
 export function normalizeSpaces(text: string): string {

@@ -1,5 +1,5 @@
 import type { Participant } from '../../chat/model';
-import { createNameFinder, normalizeSpaces, type NameMatch } from './name-finder';
+import { containsLetter, createNameFinder, normalizeSpaces, type NameMatch } from './name-finder';
 import { findDigitRuns, joinDigits } from './phone-numbers/digit-runs';
 import { findPhoneNumbers } from './phone-numbers/find-phone-numbers';
 import {
@@ -10,7 +10,6 @@ import {
 } from './phone-numbers/sender-numbers';
 
 const UNSAVED_CONTACT_PREFIX_PATTERN = /^~\s*(?=\S)/;
-const LETTER_PATTERN = /\p{L}/u;
 
 /** Recognises the participants of a chat in its text, by name and by number. */
 export interface ParticipantIndex {
@@ -25,10 +24,6 @@ export interface ParticipantIndex {
 /** Removes the `~` that marks an unsaved contact. */
 export function getBareName(displayName: string): string {
   return normalizeSpaces(displayName).replace(UNSAVED_CONTACT_PREFIX_PATTERN, '');
-}
-
-export function containsLetter(text: string): boolean {
-  return LETTER_PATTERN.test(text);
 }
 
 /** A name without letters is a number even where it has the form of a date. */

@@ -1,6 +1,7 @@
 import { getParticipantName, type ChatPreferences } from '../../chat/chat-import';
 import type { Participant } from '../../chat/model';
-import { containsLetter, type ParticipantIndex } from './participant-index';
+import { containsLetter } from './name-finder';
+import type { ParticipantIndex } from './participant-index';
 import { findPhoneNumbers } from './phone-numbers/find-phone-numbers';
 import { editText } from './text-edits';
 

@@ -1,3 +1,4 @@
+import { containsLetter } from '../name-finder';
 import { editText } from '../text-edits';
 import { findMultilineRuns, replaceLineBreaks, type DigitLine } from './digit-lines';
 import { countDigits, hasPlusPrefix, MIN_DIGIT_COUNT } from './digit-runs';
@@ -13,7 +14,6 @@ const NUMBER_LAYOUTS = ['3,4', '4,4', '3,3,4'];
 
 /** `+44`, `(202)` and `07700`. No amount starts like this. */
 const PREFIX_PATTERN = /^(?:\D|0\d)/;
-const LETTER_PATTERN = /\p{L}/u;
 const BULLET_PATTERN = /[\n\r][ \t]*[-*\u2022] /;
 const LIST_NUMBER_PATTERN = /^\d\d?[.)]\s/;
 /** A time, a price, a score or a short date: `10.30`, `120.50`, `2-1`, `15/03/24`. */
@@ -74,7 +74,7 @@ function hasNumberLayout(lines: readonly DigitLine[]): boolean {
 function isCountInSentence(text: string, { start, groups, digitCount }: DigitLine): boolean {
   const end = groups.at(-1)?.end ?? start;
   const context = text.slice(Math.max(0, start - 2), start) + text.slice(end, end + 2);
-  return digitCount < MIN_PART_DIGIT_COUNT && LETTER_PATTERN.test(context);
+  return digitCount < MIN_PART_DIGIT_COUNT && containsLetter(context);
 }
 
 /** Returns the lines of `sequence` that are one number, or none. */
