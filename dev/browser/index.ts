@@ -3,6 +3,7 @@ import { createFakeAdsProvider } from '../fakes/fake-ads-provider';
 import { createFakeCrashReporter } from '../fakes/fake-crash-reporter';
 import { VENDOR_BEHAVIORS } from '../fakes/vendor-behavior';
 import { browserAudio } from './stand-ins/audio';
+import { registerBackGesture } from './stand-ins/back-gesture';
 import { remoteCoreServices } from './stand-ins/core-services';
 import { FrameWebView } from './stand-ins/FrameWebView';
 import { browserIncomingShares, browserPicker } from './stand-ins/picker';
@@ -18,6 +19,7 @@ import {
 const requestedBehavior = new URLSearchParams(location.search).get('vendors');
 const vendorBehavior = VENDOR_BEHAVIORS.find((behavior) => behavior === requestedBehavior) ?? 'unreachable';
 
+registerBackGesture();
 registerApp({
   ...remoteCoreServices,
   keyValueStore: browserKeyValueStore,

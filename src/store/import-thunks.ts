@@ -74,6 +74,15 @@ export function deleteChatImport(chatImport: ChatImport): AppThunk<Promise<void>
   };
 }
 
+export function discardPendingSources(): AppThunk {
+  return (dispatch, getState, { services, reporter }) => {
+    for (const source of getState().imports.pendingSources) {
+      dispatch(sourceDequeued());
+      services.sources.releaseSource(source).catch((error) => reporter.reportFailure('import', error));
+    }
+  };
+}
+
 /** Removes and returns the oldest source that waits for its import. */
 export function dequeueSource(): AppThunk<ImportSource | undefined> {
   return (dispatch, getState) => {

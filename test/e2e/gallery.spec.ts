@@ -19,7 +19,7 @@ async function getWidth(locator: Locator): Promise<number> {
 }
 
 /** The events carry their own timestamps, so the gesture's velocity does not depend on the machine's load. */
-async function dragFinger(page: Page, from: typeof CENTER, to: typeof CENTER): Promise<void> {
+async function dragTouchPoint(page: Page, from: typeof CENTER, to: typeof CENTER): Promise<void> {
   const session = await page.context().newCDPSession(page);
   const startSec = Date.now() / 1000;
   for (let step = 0; step <= DRAG_STEP_COUNT; step += 1) {
@@ -43,7 +43,7 @@ test('acceptance check 6: a photo opens the Gallery, and a swipe left shows the 
   const photos = generateChat(OPTIONS).messages.filter(({ media }) => media?.type === 'photo');
   await expect(page.getByText(`1 of ${photos.length}`)).toBeVisible();
 
-  await dragFinger(page, { ...CENTER, x: 360 }, { ...CENTER, x: 30 });
+  await dragTouchPoint(page, { ...CENTER, x: 360 }, { ...CENTER, x: 30 });
 
   await expect(page.getByText(`2 of ${photos.length}`)).toBeVisible();
   await expect(getPhoto(page, 2)).toBeInViewport({ ratio: 1 });
@@ -69,7 +69,7 @@ test('a pinch zooms the photo', async ({ page }) => {
 });
 
 test('a pull down closes the Gallery', async ({ page }) => {
-  await dragFinger(page, CENTER, { ...CENTER, y: 720 });
+  await dragTouchPoint(page, CENTER, { ...CENTER, y: 720 });
 
   await expect(getButton(page, 'Export')).toBeVisible();
 });

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { generateChat } from '../../dev/samples/generate-chat';
-import { formatDayLabel, formatLongDate, formatMonth } from '../../src/core/format/dates';
+import { formatDayLabel, formatLongDate, formatMonth, formatShortDate } from '../../src/core/format/dates';
 import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getRow, openSampleChat, scrollMessages, searchChat } from './support/preview';
+import { dragScrollThumb, getRow, openSampleChat, scrollMessages, searchChat } from './support/preview';
 
 const OPTIONS = { messageCount: 100_000, media: 'none', container: 'txt', hasSerialNumbers: true } as const;
 const MAX_MOUNTED_ROW_COUNT = 100;
@@ -22,11 +22,24 @@ function listVisibleIndexes(page: Page): Promise<number[]> {
   });
 }
 
+/** FlashList ignores scroll events for 100 ms after it has corrected its offset for an earlier page. */
+function waitUntilListIsIdle(page: Page): Promise<void> {
+  return page.getByTestId('message-list').evaluate(async (list) => {
+    const getGeometry = () => `${list.scrollTop}/${list.scrollHeight}`;
+    let previousGeometry;
+    while (previousGeometry !== getGeometry()) {
+      previousGeometry = getGeometry();
+      await new Promise((resolve) => setTimeout(resolve, 150));
+    }
+  });
+}
+
 /** Scrolls less than a screen at a time, so a row that stays on screen proves that the list did not jump. */
 async function scrollWithoutJump(page: Page, distancePx: number, untilIndex: number): Promise<void> {
   let indexes = await listVisibleIndexes(page);
   while (!indexes.includes(untilIndex)) {
     const previousIndexes = indexes;
+    await waitUntilListIsIdle(page);
     await scrollMessages(page, distancePx);
     await expect(async () => {
       indexes = await listVisibleIndexes(page);
@@ -69,6 +82,28 @@ test('with 100,000 messages, jumps land on their row and few rows are mounted', 
 
   await test.step('scrolling on loads later messages without a jump', async () => {
     await scrollWithoutJump(page, 500, (textIndexes[0] ?? 0) + 140);
+  });
+
+  await test.step('the scroll thumb shows the messages of the date on its label', async () => {
+    await dragScrollThumb(page, 400);
+    const label = await page.getByTestId('scroll-track').getByText(/\d{4}/).innerText();
+    await page.mouse.up();
+
+    const listVisibleDates = async () =>
+      (await listVisibleIndexes(page)).map((index) => formatShortDate(messages[index]?.sentAt ?? ''));
+    await expect.poll(listVisibleDates).toContain(label);
+    expect((await listVisibleIndexes(page))[0]).toBeGreaterThan(30_000);
+  });
+
+  await test.step('the scroll thumb reaches the last message and the first', async () => {
+    for (const [y, index] of [
+      [843, messages.length - 1],
+      [0, 0],
+    ] as const) {
+      await dragScrollThumb(page, y);
+      await page.mouse.up();
+      await expect(getRow(page, index)).toBeInViewport();
+    }
   });
 
   expect(await page.getByTestId(ROW_TEST_ID_PATTERN).count()).toBeLessThan(MAX_MOUNTED_ROW_COUNT);

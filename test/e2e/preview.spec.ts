@@ -6,7 +6,7 @@ import { closeSheet, getButton } from './support/controls';
 import { expect, openApp, openChat, test } from './support/fixtures';
 import { getRow, openSampleChat, scrollUntilVisible, searchChat } from './support/preview';
 
-async function renameTo(page: Page, buttonName: string, name: string): Promise<void> {
+async function submitName(page: Page, buttonName: string, name: string): Promise<void> {
   await getButton(page, buttonName).click();
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await getButton(page, 'Save').click();
@@ -80,8 +80,8 @@ test('the choices in the details sheet apply at once and survive a restart', asy
   await page.getByRole('switch', { name: 'Swap day and month' }).click();
   await expect(page.getByText('4 Mar 2024 to 4 May 2024')).toBeVisible();
   await page.getByRole('radio', { name: 'Sam' }).click();
-  await renameTo(page, 'Rename chat', 'Flat 3');
-  await renameTo(page, 'Rename Noor', 'Landlord');
+  await submitName(page, 'Rename chat', 'Flat 3');
+  await submitName(page, 'Rename Noor', 'Landlord');
   await closeSheet(page);
 
   async function expectChoices(): Promise<void> {

@@ -6,7 +6,7 @@ import { setUpTestServices } from '../support/create-test-services';
 import { writeLargePageExport } from '../support/large-page-export';
 import { pauseMethod } from '../support/pause-method';
 import { renderApp } from '../support/render-app';
-import { renderChat } from '../support/render-chat';
+import { pressButton, pressControl, renderChat } from '../support/render-chat';
 import { writeTranscriptSource } from '../support/transcript-source';
 
 const getServices = setUpTestServices();
@@ -18,7 +18,6 @@ const GROUP_LINES = [
   '17/03/2024, 18:30 - Cy: See you',
 ];
 
-const press = async (role: string, name: string | RegExp) => fireEvent.press(await screen.findByRole(role, { name }));
 const getExportButton = () => screen.getByRole('button', { name: 'Export' });
 const listStoredFiles = async () => [
   ...(await getServices().files.listFiles('documents')),
@@ -30,21 +29,27 @@ async function openExportOptions() {
   act(() =>
     getServices().deliverShare(writeTranscriptSource(getServices(), 'WhatsApp Chat with Trip.txt', GROUP_LINES)),
   );
-  await press('button', 'Export');
+  await pressButton('Export');
   await screen.findByText(/will be exported/);
   return app;
 }
 
 async function startWebExport() {
-  await press('radio', 'Web page');
-  fireEvent.press(getExportButton());
+  await pressControl('radio', 'Web page');
+  await pressButton('Export');
+}
+
+async function shareAnotherChat() {
+  const source = writeTranscriptSource(getServices(), 'Dee.txt', ['15/03/2024, 14:05 - Dee: Another chat']);
+  act(() => getServices().deliverShare(source));
+  await screen.findByText(/Another chat/);
 }
 
 describe('Export Options', () => {
   it('updates the count when a filter changes', async () => {
     await openExportOptions();
 
-    await press('switch', 'System messages');
+    await pressControl('switch', 'System messages');
 
     expect(screen.getByText(/^3 messages will be exported/)).toBeOnTheScreen();
   });
@@ -61,9 +66,9 @@ describe('Export Options', () => {
     const directory = getServices().root.resolvePath('large');
     writeLargePageExport(directory);
     await renderChat(getServices(), createImportSource(directory));
-    await press('button', 'Export');
+    await pressButton('Export');
 
-    await press('radio', 'Web page');
+    await pressControl('radio', 'Web page');
 
     expect(screen.getByText(/A page over 200 MB/)).toBeOnTheScreen();
     expect(getExportButton()).toBeEnabled();
@@ -85,14 +90,14 @@ describe('Progress', () => {
     await startWebExport();
     await screen.findByTestId('web-view');
 
-    await press('button', 'Back');
+    await pressButton('Back');
 
     expect(app.getPathname()).toBe('/');
   });
 
   it('writes one file after a double tap on Export', async () => {
     await openExportOptions();
-    await press('radio', 'Web page');
+    await pressControl('radio', 'Web page');
     const exportButton = getExportButton();
 
     fireEvent.press(exportButton);
@@ -108,7 +113,7 @@ describe('Progress', () => {
     await startWebExport();
     await waitFor(() => expect(pausedMethod).toHaveBeenCalled());
 
-    await press('button', 'Cancel');
+    await pressButton('Cancel');
     resume();
 
     await screen.findByText(/will be exported/);
@@ -141,19 +146,34 @@ describe('Progress', () => {
     jest.spyOn(getServices().files, 'move').mockRejectedValueOnce(new Error('EIO'));
     await startWebExport();
 
-    await press('button', 'Try again');
+    await pressButton('Try again');
 
     await screen.findByTestId('web-view');
     expect(await listStoredFiles()).toHaveLength(1);
+  });
+
+  it('goes back from the Viewer to an export that is still running', async () => {
+    const { files } = getServices();
+    await openExportOptions();
+    const openWriter = jest.spyOn(files, 'openWriter').mockReturnValueOnce(new Promise(() => undefined));
+    await startWebExport();
+    await waitFor(() => expect(openWriter).toHaveBeenCalled());
+    await shareAnotherChat();
+    await pressButton('Export');
+    await startWebExport();
+    await screen.findByTestId('web-view');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('progressbar')).toBeOnTheScreen();
+    expect(screen.getByText('Trip')).toBeOnTheScreen();
   });
 
   it('finishes an export while a shared chat is open over it', async () => {
     await openExportOptions();
     const { resume } = pauseMethod(getServices().fonts, 'readFontBase64');
     await startWebExport();
-    const source = writeTranscriptSource(getServices(), 'Dee.txt', ['15/03/2024, 14:05 - Dee: Another chat']);
-    act(() => getServices().deliverShare(source));
-    await screen.findByText(/Another chat/);
+    await shareAnotherChat();
 
     resume();
 

@@ -15,7 +15,7 @@ function writeChat(name: string): ImportSource {
   ]);
 }
 
-const share = (source: ImportSource) => act(() => getServices().deliverShare(source));
+const shareSource = (source: ImportSource) => act(() => getServices().deliverShare(source));
 
 it('opens the Preview of a picked file', async () => {
   getServices().picker.pickFiles.mockResolvedValue(writeChat('Ana'));
@@ -37,10 +37,10 @@ it('imports the share that launched the app', async () => {
 
 it('imports a share while another chat is open', async () => {
   await renderApp(getServices());
-  share(writeChat('Ana'));
+  shareSource(writeChat('Ana'));
   await screen.findByText(/Hello from Ana/);
 
-  share(writeChat('Ben'));
+  shareSource(writeChat('Ben'));
 
   expect(await screen.findByText(/Hello from Ben/)).toBeOnTheScreen();
 });
@@ -48,10 +48,10 @@ it('imports a share while another chat is open', async () => {
 it('keeps both chats when a second share arrives during an import', async () => {
   const { pausedMethod, resume } = pauseMethod(getServices().sources, 'copyFile');
   await renderApp(getServices());
-  share(writeChat('Ana'));
+  shareSource(writeChat('Ana'));
   await waitFor(() => expect(pausedMethod).toHaveBeenCalled());
 
-  share(writeChat('Ben'));
+  shareSource(writeChat('Ben'));
   resume();
 
   await screen.findByText(/Hello from Ben/);
@@ -61,20 +61,36 @@ it('keeps both chats when a second share arrives during an import', async () => 
 it('still reports a failed import when a second share follows it', async () => {
   const { pausedMethod, resume } = pauseMethod(getServices().sources, 'copyFile');
   await renderApp(getServices());
-  share(writeTranscriptSource(getServices(), 'notes.txt', ['Milk']));
+  shareSource(writeTranscriptSource(getServices(), 'notes.txt', ['Milk']));
   await waitFor(() => expect(pausedMethod).toHaveBeenCalled());
 
-  share(writeChat('Ben'));
+  shareSource(writeChat('Ben'));
   resume();
 
   expect(await screen.findByText('Not a chat export: notes.txt')).toBeOnTheScreen();
   await screen.findByText(/Hello from Ben/);
 });
 
+it('drops a waiting share when the user leaves a running import', async () => {
+  const { pausedMethod } = pauseMethod(getServices().sources, 'copyFile');
+  const releaseSource = jest.spyOn(getServices().sources, 'releaseSource');
+  const waitingSource = writeChat('Ben');
+  await renderApp(getServices());
+  shareSource(writeChat('Ana'));
+  await waitFor(() => expect(pausedMethod).toHaveBeenCalled());
+  shareSource(waitingSource);
+
+  await pressButton('Back');
+  await pressButton('Import chat');
+
+  expect(screen.getByRole('button', { name: /Choose a file/ })).toBeOnTheScreen();
+  expect(releaseSource).toHaveBeenCalledWith(waitingSource);
+});
+
 it('explains a share that holds no file', async () => {
   await renderApp(getServices());
 
-  share({ kind: 'files', files: [] });
+  shareSource({ kind: 'files', files: [] });
 
   expect(await screen.findByText(/a link or a piece of text/)).toBeOnTheScreen();
 });
@@ -91,7 +107,7 @@ it('explains a picker failure', async () => {
 it('leaves nothing behind after Cancel', async () => {
   const { resume } = pauseMethod(getServices().sources, 'copyFile');
   await renderApp(getServices());
-  share(writeChat('Ana'));
+  shareSource(writeChat('Ana'));
 
   await pressButton('Cancel');
   resume();
@@ -106,7 +122,7 @@ it('leaves nothing behind when the record cannot be saved', async () => {
     throw new Error('ENOSPC');
   });
 
-  share(writeChat('Ana'));
+  shareSource(writeChat('Ana'));
 
   await screen.findByText('Not enough storage');
   expect(await getServices().files.listFiles('cache')).toEqual([]);
@@ -114,7 +130,7 @@ it('leaves nothing behind when the record cannot be saved', async () => {
 
 it('explains a chat that the system cleared from the cache', async () => {
   await renderApp(getServices());
-  share(writeChat('Ana'));
+  shareSource(writeChat('Ana'));
   await screen.findByText(/Hello from Ana/);
   await pressButton('Back');
   await getServices().files.delete('cache/imports');

@@ -55,6 +55,9 @@ test('progress', async ({ page }) => {
   await page.route('**/call/printToFile', () => undefined);
   await Promise.all([page.waitForRequest('**/call/printToFile'), getButton(page, 'Export').click()]);
   await saveScreenshot(page, 'progress');
+  await page.locator('#back').dispatchEvent('click');
+  await page.getByText('Stop this export?').waitFor();
+  await saveScreenshot(page, 'progress-stop');
 });
 
 test('failure', async ({ page }) => {

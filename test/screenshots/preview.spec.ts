@@ -4,6 +4,7 @@ import { closeSheet, getButton } from '../e2e/support/controls';
 import { openChat, test } from '../e2e/support/fixtures';
 import {
   chooseOwner,
+  dragScrollThumb,
   getRow,
   openSampleChat,
   scrollMessages,
@@ -59,6 +60,22 @@ test('search, date and details', async ({ page }) => {
   await saveScreenshot(page, 'preview-details');
   await getButton(page, 'Rename Marta').click();
   await saveScreenshot(page, 'preview-rename');
+});
+
+test('a GIF with its file', async ({ page }) => {
+  await openSampleChat(page, { platform: 'ios', messageCount: 36 });
+  await scrollUntilVisible(page, getButton(page, /GIF ·/));
+  await saveScreenshot(page, 'preview-gif');
+});
+
+test('the scroll thumb', async ({ page }) => {
+  await openSampleChat(page, { media: 'none', container: 'txt', messageCount: 40_000 });
+  await chooseOwner(page, 'Theo');
+  await dragScrollThumb(page, 400);
+  await saveScreenshot(page, 'preview-thumb-dragged');
+  await page.mouse.up();
+  await page.getByTestId('scroll-thumb').waitFor({ state: 'detached' });
+  await saveScreenshot(page, 'preview-thumb-idle');
 });
 
 for (const language of ['ar', 'mixed'] as const) {

@@ -29,9 +29,13 @@ export async function renderEdgeCaseChat(services: TestServices): Promise<void> 
   await renderChat(services, createImportSource(directory));
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+export async function pressControl(role: string, name: string | RegExp): Promise<void> {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
 }
 
 export async function searchChat(query: string): Promise<void> {

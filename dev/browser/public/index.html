@@ -10,7 +10,8 @@
       body { display: flex; align-items: center; justify-content: center; gap: 32px; }
       #root { display: flex; position: relative; width: 100%; height: 100%; overflow: hidden; }
       #root input:focus { outline: none; }
-      #share { display: none; width: 220px; color: #19181f; font: 14px/1.5 system-ui, sans-serif; }
+      aside { display: none; gap: 24px; width: 220px; color: #19181f; font: 14px/1.5 system-ui, sans-serif; }
+      aside #back { padding: 8px; border-radius: 8px; background: #fff; }
       #picker { width: 340px; padding: 16px; border: 0; border-radius: 16px; font: 14px/1.4 system-ui, sans-serif; }
       #picker::backdrop { background: #0009; }
       #picker h1 { margin-bottom: 4px; font-size: 18px; font-weight: 700; }
@@ -19,13 +20,16 @@
       @media (min-width: 700px) {
         html body { background: #b9b7c6 !important; }
         #root { width: 390px; max-height: 844px; border-radius: 24px; }
-        #share { display: block; }
+        aside { display: grid; }
       }
     </style>
   </head>
   <body>
     <div id="root"></div>
-    <label id="share">Share files to the app, as the messenger would <input type="file" multiple /></label>
+    <aside>
+      <label id="share">Share files to the app, as the messenger would <input type="file" multiple /></label>
+      <button id="back">Go back, as a swipe would</button>
+    </aside>
     <dialog id="picker">
       <h1>Stand-in picker</h1>
       <div></div>

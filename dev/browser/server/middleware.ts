@@ -33,7 +33,7 @@ async function callProcedure(services: NodeServices, name: string, parameters: u
   return Reflect.apply(procedure, undefined, parameters);
 }
 
-async function respond(request: IncomingMessage, response: ServerResponse, urlPath: string): Promise<void> {
+async function sendResponse(request: IncomingMessage, response: ServerResponse, urlPath: string): Promise<void> {
   const [profileId = '', action, ...segments] = urlPath.split('/');
   const services = getProfileServices(profileId);
   const argument = segments.join('/');
@@ -54,7 +54,7 @@ export function handlePreviewRequest(request: IncomingMessage, response: ServerR
   if (!request.url?.startsWith(URL_PREFIX)) return next();
   if (!isSameOriginRequest(request)) return void response.writeHead(403).end('The request is not same-origin');
 
-  respond(request, response, request.url.slice(URL_PREFIX.length)).catch((error) =>
+  sendResponse(request, response, request.url.slice(URL_PREFIX.length)).catch((error) =>
     response.writeHead(500).end(String(error)),
   );
 }

@@ -47,17 +47,17 @@ async function showPicker(isDirectory: boolean): Promise<ImportSource | null> {
   const samples = isDirectory ? [] : await server.listSamples();
 
   return new Promise((resolve) => {
-    function finishWith(source: Promise<ImportSource>) {
+    function resolveSource(source: Promise<ImportSource>) {
       resolve(source);
       dialog.close();
     }
     getElement('#picker div').replaceChildren(
       ...samples.map(({ id, title, description }) =>
-        createSampleButton(title, description, () => finishWith(createSampleSource(id))),
+        createSampleButton(title, description, () => resolveSource(createSampleSource(id))),
       ),
     );
     input.webkitdirectory = isDirectory;
-    input.onchange = () => finishWith(uploadSelection(input));
+    input.onchange = () => resolveSource(uploadSelection(input));
     dialog.onclose = () => resolve(null);
     dialog.showModal();
   });

@@ -9,6 +9,7 @@ import { ScreenPortal } from '../ScreenPortal';
 interface AppDialogProps {
   title: string;
   confirmLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
   isConfirmDisabled?: boolean;
   /** False when a tap outside would discard typed text. */
@@ -34,7 +35,12 @@ export function AppDialog(props: PropsWithChildren<AppDialogProps>) {
                 </AppText>
                 {props.children}
                 <View className="mt-2 flex-row flex-wrap gap-3">
-                  <Button label="Cancel" variant="secondary" onPress={onCancel} className="grow" />
+                  <Button
+                    label={props.cancelLabel ?? 'Cancel'}
+                    variant="secondary"
+                    onPress={onCancel}
+                    className="grow"
+                  />
                   <Button
                     label={confirmLabel}
                     variant={isDestructive ? 'danger' : 'primary'}

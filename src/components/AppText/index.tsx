@@ -18,6 +18,7 @@ const TONE_CLASSES = {
   textMuted: 'text-textMuted',
   accent: 'text-accent',
   onAccent: 'text-onAccent',
+  background: 'text-background',
   danger: 'text-danger',
   warning: 'text-warning',
 };

@@ -11,7 +11,7 @@ import { useChatLayoutViewModel } from './use-chat-layout-view-model';
 
 /** Loads the chat that the Preview, the Gallery, Export Options and Progress share. */
 export function ChatLayout() {
-  const { chatImport, loadedChat, fraction, errorCode, importAgain } = useChatLayoutViewModel();
+  const { chatImport, loadedChat, fraction, errorCode, openImport } = useChatLayoutViewModel();
 
   if (loadedChat && !errorCode) {
     return (
@@ -26,7 +26,7 @@ export function ChatLayout() {
       <ScreenHeader title={chatImport ? getChatTitle(chatImport) : 'Chat'} />
       {errorCode ? (
         <StatusView icon="alert-circle-outline" isError {...ERROR_TEXTS[errorCode]}>
-          <Button label="Import it again" icon="add" onPress={importAgain} />
+          <Button label="Import it again" icon="add" onPress={openImport} />
         </StatusView>
       ) : (
         <StatusView icon="chatbubbles-outline" title="Opening the chat" advice="A long chat takes a moment.">

@@ -29,5 +29,5 @@ export function useChatLayoutViewModel() {
 
   const loadedChat = useMemo(() => (chatImport && chat ? { chatImport, chat } : null), [chatImport, chat]);
 
-  return { chatImport, loadedChat, fraction, errorCode, importAgain: () => router.replace('/import') };
+  return { chatImport, loadedChat, fraction, errorCode, openImport: () => router.replace('/import') };
 }

@@ -21,25 +21,28 @@ const LARGE_WEB_PAGE_WARNING = `A page over ${formatBytes(LARGE_WEB_PAGE_BYTES)}
 
 function describeLowStorage(estimatedBytes: number): string {
   const requiredSize = formatBytes(getRequiredFreeBytes(estimatedBytes));
-  return `This export needs ${requiredSize} of free space. Free some up, or leave out photos.`;
+  return `${ERROR_TEXTS.storageFull.title}. This export needs ${requiredSize} of free space. Free some up, or leave out photos.`;
 }
 
 export function ExportBar({ messageCount, estimatedBytes, blockingError, isLargeWebPage, onExport }: ExportBarProps) {
   const estimateText = `about ${formatBytes(estimatedBytes)}`.replaceAll(' ', NO_BREAK_SPACE);
   return (
     <BottomBar>
-      {blockingError === 'storageFull' && <InlineAlert text={describeLowStorage(estimatedBytes)} />}
       {blockingError === null && isLargeWebPage && <InlineAlert tone="warning" text={LARGE_WEB_PAGE_WARNING} />}
-      <AppText variant="caption" tone="textMuted" aria-live="polite" className="text-center">
-        {blockingError ? (
-          ERROR_TEXTS[blockingError].title
-        ) : (
-          <>
-            <AppText variant="captionStrong">{formatCount(messageCount, 'message')}</AppText>
-            {` will be exported · ${estimateText}`}
-          </>
-        )}
-      </AppText>
+      {blockingError === 'storageFull' ? (
+        <InlineAlert text={describeLowStorage(estimatedBytes)} />
+      ) : (
+        <AppText variant="caption" tone="textMuted" aria-live="polite" className="text-center">
+          {blockingError ? (
+            ERROR_TEXTS[blockingError].title
+          ) : (
+            <>
+              <AppText variant="captionStrong">{formatCount(messageCount, 'message')}</AppText>
+              {` will be exported · ${estimateText}`}
+            </>
+          )}
+        </AppText>
+      )}
       <Button label="Export" isDisabled={blockingError !== null} onPress={onExport} />
     </BottomBar>
   );

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { CardDivider } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
+import { SelectionIcon } from '../../components/SelectionIcon';
 import { Sheet } from '../../components/Sheet';
 import { useLoadedChat } from '../../contexts/loaded-chat-context';
 import { getParticipantName } from '../../core/chat/chat-import';
@@ -13,16 +13,14 @@ import { formatCount } from '../../core/format/quantities';
 import type { OptionsProps } from './options-props';
 
 function CheckboxRow({ isChecked, ...rowProps }: ListRowProps & { isChecked: boolean }) {
-  const icon = (
-    <Icon
-      name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
-      size={26}
-      color={isChecked ? 'accent' : 'textMuted'}
-    />
-  );
   return (
     <View className="px-2">
-      <ListRow {...rowProps} role="checkbox" aria-checked={isChecked} trailing={icon} />
+      <ListRow
+        {...rowProps}
+        role="checkbox"
+        aria-checked={isChecked}
+        trailing={<SelectionIcon isSelected={isChecked} />}
+      />
     </View>
   );
 }

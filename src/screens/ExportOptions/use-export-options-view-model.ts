@@ -1,35 +1,16 @@
-import { useFocusEffect, useRouter } from 'expo-router';
-import { useCallback, useMemo, useState } from 'react';
+import { useRouter } from 'expo-router';
+import { useEffect, useMemo, useState } from 'react';
 
 import { useLoadedChat } from '../../contexts/loaded-chat-context';
-import { useServices } from '../../contexts/services-context';
 import { getSelectionError, selectMessages } from '../../core/exporter/document/select-messages';
+import { prepareSystemLineFilter } from '../../core/exporter/document/system-line-filter';
 import { estimateExportBytes, isStorageLow, LARGE_WEB_PAGE_BYTES } from '../../core/exporter/estimate-size';
 import type { ExportOptions } from '../../core/exporter/export-options';
 import { exportOptionsChanged, selectExportOptions } from '../../store/export-options-slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useFreeBytes } from './use-free-bytes';
 
 type SheetName = 'people' | 'dates' | 'numbers';
-
-/** Users leave the app to free space, and nothing reports when they have. */
-const FREE_SPACE_POLL_INTERVAL_MS = 3000;
-
-/** Returns null while the free space is unknown. The export checks it again. */
-function useFreeBytes(): number | null {
-  const { files } = useServices();
-  const [freeBytes, setFreeBytes] = useState<number | null>(null);
-
-  useFocusEffect(
-    useCallback(() => {
-      const readFreeBytes = () => files.getFreeBytes().then(setFreeBytes, () => setFreeBytes(null));
-      void readFreeBytes();
-      const timer = setInterval(readFreeBytes, FREE_SPACE_POLL_INTERVAL_MS);
-      return () => clearInterval(timer);
-    }, [files]),
-  );
-
-  return freeBytes;
-}
 
 export function useExportOptionsViewModel() {
   const { chat, chatImport } = useLoadedChat();
@@ -38,6 +19,14 @@ export function useExportOptionsViewModel() {
   const freeBytes = useFreeBytes();
   const options = useAppSelector((state) => selectExportOptions(state, chatImport.id));
   const [openSheetName, setOpenSheetName] = useState<SheetName | null>(null);
+
+  // Fills the cache that `selectMessages` would otherwise fill in one block when a person is deselected.
+  useEffect(() => {
+    if (!chat.isGroup) return undefined;
+    const controller = new AbortController();
+    prepareSystemLineFilter(chat, controller.signal).catch(() => undefined);
+    return () => controller.abort();
+  }, [chat]);
 
   const { participantIds, from, to, includeSystem } = options;
   const messages = useMemo(

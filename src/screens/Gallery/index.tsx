@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { ScrollView, View } from 'react-native';
 
@@ -16,12 +17,13 @@ import { useGalleryViewModel } from './use-gallery-view-model';
 export function GalleryScreen() {
   const { pagerRef, photoIndexes, position, message, showPhoto, ...viewModel } = useGalleryViewModel();
   const { colors } = useTheme();
+  const isFocused = useIsFocused();
   const shareAttachment = useShareAttachment();
   const file = message?.media?.file;
 
   return (
     <View className="flex-1 bg-scrim">
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <PhotoPager
         ref={pagerRef}
         photoIndexes={photoIndexes}

@@ -23,7 +23,7 @@ export function useGalleryViewModel() {
   const [position, setPosition] = useState(initialPosition);
   const [areControlsVisible, setAreControlsVisible] = useState(true);
   const pagerRef = useRef<GalleryRefType>(null);
-  const isClosing = useRef(false);
+  const isClosingRef = useRef(false);
   const goBack = useGoBack();
 
   const message = chat.messages[photoIndexes[position] ?? -1];
@@ -31,8 +31,8 @@ export function useGalleryViewModel() {
 
   // The pager reports a released pull on every frame of its animation.
   function closeGallery() {
-    if (!isClosing.current) goBack();
-    isClosing.current = true;
+    if (!isClosingRef.current) goBack();
+    isClosingRef.current = true;
   }
 
   return {

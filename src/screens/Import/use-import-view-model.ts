@@ -1,14 +1,15 @@
 import { useFocusEffect, useRouter } from 'expo-router';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useShowNotice } from '../../contexts/notice-context';
 import { useServices } from '../../contexts/services-context';
 import { getErrorCode, toAppError, type ErrorCode } from '../../core/errors/app-error';
 import { ERROR_TEXTS } from '../../core/errors/error-texts';
 import type { ImportProgress } from '../../core/importer/import-progress';
+import { useExclusiveRunner } from '../../hooks/use-exclusive-runner';
 import type { ImportSource } from '../../services/import-sources';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
-import { dequeueSource, runImport } from '../../store/import-thunks';
+import { dequeueSource, discardPendingSources, runImport } from '../../store/import-thunks';
 import { selectHasPendingSource, sourceEnqueued } from '../../store/imports-slice';
 
 export type ImportState =
@@ -33,7 +34,7 @@ export function useImportViewModel() {
   const hasPendingSource = useAppSelector(selectHasPendingSource);
   const [state, setState] = useState<ImportState>({ status: 'idle' });
   const controllerRef = useRef<AbortController | null>(null);
-  const isPickerOpenRef = useRef(false);
+  const runExclusively = useExclusiveRunner();
 
   const importNextSource = useCallback(async () => {
     const source = dispatch(dequeueSource());
@@ -66,18 +67,19 @@ export function useImportViewModel() {
     }, [state, hasPendingSource, importNextSource, router]),
   );
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  // A share that stayed in the queue would start by itself on the next visit to this screen.
+  const cancelAllImports = useEffectEvent(() => {
+    controllerRef.current?.abort();
+    if (state.status === 'running') dispatch(discardPendingSources());
+  });
+  useEffect(() => () => cancelAllImports(), []);
 
   async function chooseSource(pickSource: () => Promise<ImportSource | null>) {
-    if (isPickerOpenRef.current) return;
-    isPickerOpenRef.current = true;
     try {
-      const source = await pickSource();
+      const source = await runExclusively(pickSource);
       if (source) dispatch(sourceEnqueued(source));
     } catch (error) {
       setState({ status: 'failed', sourceName: '', errorCode: toAppError(error, 'sourceUnreadable').code });
-    } finally {
-      isPickerOpenRef.current = false;
     }
   }
 

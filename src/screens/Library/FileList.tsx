@@ -16,7 +16,7 @@ interface FileListProps extends Pick<FileRowProps, 'nowMs' | 'onOpen' | 'onActio
 }
 
 /** With it on, a new export would be inserted above the visible rows. */
-const POSITION_KEEPING = { disabled: true };
+const MAINTAIN_POSITION_CONFIG = { disabled: true };
 
 function RowDivider() {
   return <View className="mx-6 h-px bg-border" />;
@@ -52,7 +52,7 @@ export function FileList({ files, filterKey, header, emptyState, ...rowProps }: 
         </>
       }
       ListEmptyComponent={<View className="pt-6">{emptyState}</View>}
-      maintainVisibleContentPosition={POSITION_KEEPING}
+      maintainVisibleContentPosition={MAINTAIN_POSITION_CONFIG}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       automaticallyAdjustKeyboardInsets

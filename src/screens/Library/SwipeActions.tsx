@@ -2,7 +2,6 @@ import { Pressable, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { useTheme } from '../../contexts/theme-context';
 import type { FileAction } from '../../hooks/use-file-actions';
 
 const ACTIONS = [
@@ -12,7 +11,6 @@ const ACTIONS = [
 
 /** Hidden from screen readers, which offer the row's own actions. */
 export function SwipeActions({ onAction }: { onAction(action: FileAction): void }) {
-  const { colors } = useTheme();
   return (
     <View aria-hidden className="flex-row">
       {ACTIONS.map(({ action, label, icon, className, color }) => (
@@ -23,7 +21,7 @@ export function SwipeActions({ onAction }: { onAction(action: FileAction): void 
           className={`min-w-[76px] items-center justify-center gap-0.5 px-2 active:opacity-70 ${className}`}
         >
           <Icon name={icon} color={color} />
-          <AppText variant="captionStrong" style={{ color: colors[color] }}>
+          <AppText variant="captionStrong" tone={color}>
             {label}
           </AppText>
         </Pressable>

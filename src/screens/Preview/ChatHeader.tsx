@@ -20,7 +20,7 @@ const MIN_WIDTH_FOR_PEOPLE_COUNT = 170;
 
 export function ChatHeader({ onShowDetails, onSearch, onJumpToDate }: ChatHeaderProps) {
   const { chatImport, chat } = useLoadedChat();
-  const [hasRoomForPeopleCount, setHasRoomForPeopleCount] = useState(true);
+  const [showsPeopleCount, setShowsPeopleCount] = useState(true);
   const title = getChatTitle(chatImport);
   const messageCount = formatCount(chat.messages.length, 'message');
   const peopleCount = formatCount(chat.participants.length, 'person', 'people');
@@ -36,15 +36,13 @@ export function ChatHeader({ onShowDetails, onSearch, onJumpToDate }: ChatHeader
         <Avatar name={title} />
         <View
           className="flex-1"
-          onLayout={({ nativeEvent }) =>
-            setHasRoomForPeopleCount(nativeEvent.layout.width >= MIN_WIDTH_FOR_PEOPLE_COUNT)
-          }
+          onLayout={({ nativeEvent }) => setShowsPeopleCount(nativeEvent.layout.width >= MIN_WIDTH_FOR_PEOPLE_COUNT)}
         >
           <AppText role="heading" variant="headline" numberOfLines={1} className="text-left">
             {title}
           </AppText>
           <AppText variant="caption" tone="textMuted" numberOfLines={1}>
-            {chat.isGroup && hasRoomForPeopleCount ? `${messageCount} · ${peopleCount}` : messageCount}
+            {chat.isGroup && showsPeopleCount ? `${messageCount} · ${peopleCount}` : messageCount}
           </AppText>
         </View>
       </Pressable>

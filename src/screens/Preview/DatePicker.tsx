@@ -23,7 +23,7 @@ export function DatePicker({ visibleIndex, onJump }: DatePickerProps) {
   const { dates, firstDate, lastDate } = useMemo(() => getChatDates(chat), [chat]);
   const lastIndex = messages.length - 1;
 
-  function jumpTo(messageIndex: number) {
+  function jumpToMessage(messageIndex: number) {
     onJump({ messageIndex, viewPosition: 0 });
     sheet.close();
   }
@@ -35,16 +35,16 @@ export function DatePicker({ visibleIndex, onJump }: DatePickerProps) {
         min={firstDate}
         max={lastDate}
         markedDates={dates}
-        onChange={(date) => jumpTo(findMessageByDate(messages, date)?.index ?? lastIndex)}
+        onChange={(date) => jumpToMessage(findMessageByDate(messages, date)?.index ?? lastIndex)}
       />
       <View className="flex-row flex-wrap gap-3 px-6 pt-2">
-        <Button label="Oldest" icon="arrow-up" variant="secondary" className="grow" onPress={() => jumpTo(0)} />
+        <Button label="Oldest" icon="arrow-up" variant="secondary" className="grow" onPress={() => jumpToMessage(0)} />
         <Button
           label="Newest"
           icon="arrow-down"
           variant="secondary"
           className="grow"
-          onPress={() => jumpTo(lastIndex)}
+          onPress={() => jumpToMessage(lastIndex)}
         />
       </View>
     </>

@@ -45,12 +45,21 @@ export function PreviewScreen() {
             />
           )}
           {viewModel.showsOwnerPrompt && <OwnerPrompt onPress={() => openSheet('owner')} />}
-          <Conversation target={viewModel.target} onFirstVisibleIndexChange={viewModel.setVisibleIndex} />
+          <Conversation
+            target={viewModel.target}
+            onJump={viewModel.scrollTo}
+            onFirstVisibleIndexChange={viewModel.setVisibleIndex}
+          />
           {search.isOpen ? (
             <SearchBar search={search} onShowResults={() => openSheet('matches')} />
           ) : (
             <BottomBar>
-              <Button label="Export" icon="share-outline" onPress={viewModel.openExportOptions} />
+              <Button
+                label="Export"
+                icon="share-outline"
+                isDisabled={viewModel.isExportDisabled}
+                onPress={viewModel.openExportOptions}
+              />
             </BottomBar>
           )}
         </KeyboardAvoidingView>

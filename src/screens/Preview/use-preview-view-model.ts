@@ -19,7 +19,7 @@ export function usePreviewViewModel() {
   const router = useRouter();
   const [target, scrollTo] = useState(INITIAL_TARGET);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const visibleIndex = useRef(0);
+  const visibleIndexRef = useRef(0);
   const search = useChatSearch(chat.messages, scrollTo);
   const messageContext = useMessageContextValue(search.result, scrollTo);
   useHardwareBack(search.isOpen && sheet === null, search.close);
@@ -28,7 +28,7 @@ export function usePreviewViewModel() {
 
   function openSheet(name: OpenSheet['name']) {
     Keyboard.dismiss();
-    setSheet({ name, visibleIndex: visibleIndex.current });
+    setSheet({ name, visibleIndex: visibleIndexRef.current });
   }
 
   return {
@@ -37,10 +37,12 @@ export function usePreviewViewModel() {
     search,
     messageContext,
     showsOwnerPrompt: isOwnerUnknown && !chatImport.isOwnerPromptDismissed && !search.isOpen,
+    // An export must not start on the previous dates while a swap of day and month is being parsed.
+    isExportDisabled: chat.dateOrder !== (chatImport.dateOrderOverride ?? chatImport.dateOrder),
     scrollTo,
     openSheet,
     closeSheet: () => setSheet(null),
-    setVisibleIndex: (messageIndex: number) => void (visibleIndex.current = messageIndex),
+    setVisibleIndex: (messageIndex: number) => void (visibleIndexRef.current = messageIndex),
     openExportOptions: () => router.navigate(`/chat/${chatImport.id}/export`),
   };
 }

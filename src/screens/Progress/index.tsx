@@ -52,6 +52,7 @@ export function ProgressScreen() {
         <AppDialog
           title="Stop this export?"
           confirmLabel="Stop export"
+          cancelLabel="Keep going"
           isDestructive
           onConfirm={viewModel.cancelExport}
           onCancel={viewModel.closeLeaveDialog}

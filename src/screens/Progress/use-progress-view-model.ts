@@ -51,10 +51,8 @@ export function useProgressViewModel() {
   useFocusEffect(
     useCallback(() => {
       if (state.status === 'cancelled') goBack();
-      if (state.status === 'finished') {
-        router.dismissTo('/');
-        router.push(`/viewer/${state.fileId}`);
-      }
+      // The Viewer replaces all screens of this chat, and keeps those below: another export may be running there.
+      if (state.status === 'finished') router.replace(`/viewer/${state.fileId}`);
     }, [state, goBack, router]),
   );
 

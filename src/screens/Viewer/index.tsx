@@ -10,7 +10,7 @@ import { ViewerHeader } from './ViewerHeader';
 import { WebPageView } from './WebPageView';
 
 export function ViewerScreen() {
-  const { file, fileState, fileActions, showFailure, retry, goBack } = useViewerViewModel();
+  const { file, fileState, fileActions, showFailure, reloadFile, goBack } = useViewerViewModel();
 
   if (!file || fileState.status === 'missing') {
     return (
@@ -42,7 +42,7 @@ export function ViewerScreen() {
           title="Cannot show this file"
           advice="It may be too large for this phone, or damaged. Try again, or share it to open it in another app."
         >
-          <Button label="Try again" icon="refresh" onPress={retry} />
+          <Button label="Try again" icon="refresh" onPress={reloadFile} />
         </StatusView>
       )}
       <FileActionPrompt actions={fileActions} />

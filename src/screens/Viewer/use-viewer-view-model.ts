@@ -46,7 +46,7 @@ export function useViewerViewModel() {
     fileState,
     fileActions: useFileActions(goBack),
     showFailure,
-    retry: () => setFileState({ status: 'checking' }),
+    reloadFile: () => setFileState({ status: 'checking' }),
     goBack,
   };
 }

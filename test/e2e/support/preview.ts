@@ -17,6 +17,17 @@ export async function scrollMessages(page: Page, distancePx: number): Promise<vo
   await page.getByTestId('message-list').evaluate((list, top) => list.scrollBy({ top }), distancePx);
 }
 
+/** Presses the scroll thumb and moves it to `y`. The mouse button stays down. */
+export async function dragScrollThumb(page: Page, y: number): Promise<void> {
+  await expect(async () => {
+    await page.getByTestId('message-list').dispatchEvent('scroll');
+    await page.getByTestId('scroll-thumb').hover({ timeout: 1000 });
+    await page.mouse.down();
+    await expect(page.getByTestId('scroll-track')).toContainText(/\d{4}/, { timeout: 1000 });
+  }).toPass();
+  await page.mouse.move(370, y, { steps: 5 });
+}
+
 /** Scrolls down until `locator` is on screen. */
 export async function scrollUntilVisible(page: Page, locator: Locator): Promise<void> {
   await expect(async () => {

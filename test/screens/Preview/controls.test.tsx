@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 
 import { setUpTestServices } from '../../support/create-test-services';
-import { pressButton, renderEdgeCaseChat, renderSampleChat, searchChat } from '../../support/render-chat';
+import { pauseMethod } from '../../support/pause-method';
+import { pressButton, pressControl, renderEdgeCaseChat, renderSampleChat, searchChat } from '../../support/render-chat';
 
 const getServices = setUpTestServices();
 
@@ -91,6 +92,20 @@ describe('chat details', () => {
     }
 
     expect(await screen.findByRole('button', { name: 'Rename Noor' })).toBeOnTheScreen();
+  });
+
+  it('disables Export until the chat is parsed with the swapped dates', async () => {
+    await renderEdgeCaseChat(getServices());
+    const getExportButton = () => screen.getByText('Export', { includeHiddenElements: true });
+    const { resume } = pauseMethod(getServices().files, 'readRange');
+    await pressButton(/chat details/);
+
+    await pressControl('switch', /Swap day and month/);
+
+    expect(getExportButton()).toBeDisabled();
+    resume();
+    await screen.findByText('4 Mar 2024 to 4 May 2024');
+    expect(getExportButton()).toBeEnabled();
   });
 
   it('shows a failed save and keeps the previous choice', async () => {

@@ -3,9 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Avatar } from '../../../components/Avatar';
-import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
+import { SelectionIcon } from '../../../components/SelectionIcon';
 import { useLoadedChat } from '../../../contexts/loaded-chat-context';
 import { formatCount } from '../../../core/format/quantities';
 import { useMessageContext } from '../message/message-context';
@@ -35,13 +35,7 @@ function OwnerOption({ label, description, avatar, isSelected, onPress }: OwnerO
         label={label}
         description={description}
         leading={avatar}
-        trailing={
-          <Icon
-            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-            size={24}
-            color={isSelected ? 'accent' : 'textMuted'}
-          />
-        }
+        trailing={<SelectionIcon isSelected={isSelected} />}
         onPress={onPress}
       />
     </View>
@@ -49,8 +43,8 @@ function OwnerOption({ label, description, avatar, isSelected, onPress }: OwnerO
 }
 
 function describeSender({ name, displayName, messageCount, isOwner }: Sender): string {
-  const facts = [isOwner && 'Me', name !== displayName && displayName, formatCount(messageCount, 'message')];
-  return facts.filter(Boolean).join(' · ');
+  const details = [isOwner && 'Me', name !== displayName && displayName, formatCount(messageCount, 'message')];
+  return details.filter(Boolean).join(' · ');
 }
 
 /** Lists the participants, most messages first, as the choices for "me". */

@@ -7,10 +7,11 @@ import { Wallpaper } from './Wallpaper';
 
 interface ConversationProps {
   target: ScrollTarget;
+  onJump(target: ScrollTarget): void;
   onFirstVisibleIndexChange(messageIndex: number): void;
 }
 
-export function Conversation({ target, onFirstVisibleIndexChange }: ConversationProps) {
+export function Conversation({ target, onJump, onFirstVisibleIndexChange }: ConversationProps) {
   const { chat } = useLoadedChat();
   const { messageWindow, loadEarlierPage, loadLaterPage } = useMessageWindow(chat.messages, target);
   return (
@@ -19,6 +20,7 @@ export function Conversation({ target, onFirstVisibleIndexChange }: Conversation
       {messageWindow && (
         <MessageList
           messageWindow={messageWindow}
+          onJump={onJump}
           onStartReached={loadEarlierPage}
           onEndReached={loadLaterPage}
           onFirstVisibleIndexChange={onFirstVisibleIndexChange}

@@ -4,11 +4,12 @@ import { useCallback, useRef } from 'react';
 import { MessageItem } from '../message/MessageItem';
 import { ListOverlay, type ListOverlayHandle } from './ListOverlay';
 import type { MessageRow } from './message-rows';
-import type { MessageWindow } from './use-message-window';
+import { PAGE_ROW_COUNT, type MessageWindow, type ScrollTarget } from './use-message-window';
 import { useScrollToTarget } from './use-scroll-to-target';
 
 interface MessageListProps {
   messageWindow: MessageWindow;
+  onJump(target: ScrollTarget): void;
   onStartReached(): void;
   onEndReached(): void;
   onFirstVisibleIndexChange(messageIndex: number): void;
@@ -26,8 +27,10 @@ function getRowType({ message }: MessageRow): string {
   return message.media?.file ? message.media.type : message.kind;
 }
 
-export function MessageList({ messageWindow, onFirstVisibleIndexChange, ...pagingProps }: MessageListProps) {
-  const { id, rows, startIndex } = messageWindow;
+export function MessageList({ messageWindow, onJump, onFirstVisibleIndexChange, ...pagingProps }: MessageListProps) {
+  const { id, messages, rows, startIndex } = messageWindow;
+  // The system's indicator shows the position in the window, which is the whole chat only up to one page.
+  const hasScrollThumb = messages.length > PAGE_ROW_COUNT;
   const listRef = useRef<FlashListRef<MessageRow>>(null);
   const overlayRef = useRef<ListOverlayHandle>(null);
   useScrollToTarget(listRef, messageWindow);
@@ -41,7 +44,7 @@ export function MessageList({ messageWindow, onFirstVisibleIndexChange, ...pagin
     if (!firstRow) return;
     const isDividerAtTop = firstRow.startsDay || rows[firstOffset + 1]?.startsDay === true;
     overlayRef.current?.reportScroll({
-      firstMessage: firstRow.message,
+      firstIndex: firstRow.message.index,
       lastIndex: startIndex + lastOffset,
       isDividerAtTop,
     });
@@ -61,12 +64,12 @@ export function MessageList({ messageWindow, onFirstVisibleIndexChange, ...pagin
         onScroll={reportScroll}
         onStartReachedThreshold={PAGE_LOAD_DISTANCE}
         onEndReachedThreshold={PAGE_LOAD_DISTANCE}
-        showsVerticalScrollIndicator={false}
+        showsVerticalScrollIndicator={!hasScrollThumb}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={CONTENT_STYLE}
       />
-      <ListOverlay ref={overlayRef} />
+      <ListOverlay ref={overlayRef} hasScrollThumb={hasScrollThumb} onJump={onJump} />
     </>
   );
 }

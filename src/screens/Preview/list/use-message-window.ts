@@ -22,7 +22,7 @@ export interface MessageWindow {
 
 export const INITIAL_TARGET: ScrollTarget = { messageIndex: 0, viewPosition: 0 };
 
-const PAGE_ROW_COUNT = 120;
+export const PAGE_ROW_COUNT = 120;
 
 /** A target nearer than this to an end of the window would start a page load during the scroll. */
 const TARGET_MARGIN_ROW_COUNT = 60;

@@ -54,7 +54,7 @@ export function FileTile({ media, file, errorText }: FileTileProps) {
   const { isOwn, mutedTone, insetClassName } = useBubble();
   const shareAttachment = useShareAttachment();
   const durationSec = useMediaMetadata(media.type, file)?.durationSec;
-  const facts = [MEDIA_LABELS[media.type], durationSec && formatDuration(durationSec), formatBytes(file.bytes)];
+  const details = [MEDIA_LABELS[media.type], durationSec && formatDuration(durationSec), formatBytes(file.bytes)];
 
   return (
     <Pressable
@@ -79,7 +79,7 @@ export function FileTile({ media, file, errorText }: FileTileProps) {
           tone={mutedTone}
           numberOfLines={errorText ? undefined : 1}
         >
-          {errorText ?? facts.filter(Boolean).join(' · ')}
+          {errorText ?? details.filter(Boolean).join(' · ')}
         </AppText>
       </View>
       <Icon name="share-outline" size={18} color={mutedTone} />
