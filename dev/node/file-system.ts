@@ -38,11 +38,8 @@ export function createNodeFileSystem({ directory, resolvePath, prepareOutputPath
       return hash.digest('hex');
     },
     async openWriter(path) {
-      const descriptor = fs.openSync(await prepareOutputPath(path), 'w');
-      return {
-        write: async (data) => fs.appendFileSync(descriptor, data),
-        close: async () => fs.closeSync(descriptor),
-      };
+      const handle = await fs.promises.open(await prepareOutputPath(path), 'w');
+      return { write: async (data) => fs.appendFileSync(handle.fd, data), close: () => handle.close() };
     },
     async move(source, destination) {
       if (fs.existsSync(resolvePath(destination))) throw new Error(`destination "${destination}" already exists`);
