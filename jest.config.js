@@ -13,7 +13,7 @@ const nodeProject = {
       },
     ],
   },
-  transformIgnorePatterns: ['/node_modules/(?!image-dimensions)'],
+  transformIgnorePatterns: ['/node_modules/(?!(@exodus/bytes|image-dimensions))'],
 };
 
 const createPhoneProject = (platform) => ({
@@ -24,7 +24,7 @@ const createPhoneProject = (platform) => ({
   globalSetup: '<rootDir>/test/support/compile-styles.js',
   setupFilesAfterEnv: ['<rootDir>/test/support/setup-native.js'],
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|nativewind|@gorhom|@shopify/flash-list|@reduxjs|immer|react-redux|react-error-boundary|image-dimensions|color))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|nativewind|@gorhom|@shopify/flash-list|@exodus/bytes|@reduxjs|immer|react-redux|react-error-boundary|image-dimensions|color))',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],

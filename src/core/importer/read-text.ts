@@ -1,8 +1,11 @@
+// On Hermes this decoder is about three times as fast as the global one that Expo installs.
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+
 import type { FileSystem, StoragePath } from '../../services/file-system';
 import { AppError } from '../errors/app-error';
 import { yieldToUi } from '../tasks/task';
 
-/** The phone's decoder is JavaScript. It needs a few tens of milliseconds for a slice of this size. */
+/** Decoding and scanning a slice of this size takes a small part of a time slice. */
 const SLICE_BYTES = 128 * 1024;
 
 /** Calls `onText` with each decoded slice of a UTF-8 file, and the number of bytes read so far. A BOM is dropped. */
