@@ -2,7 +2,7 @@ import type { ChatImport } from '../core/chat/chat-import';
 import type { Chat } from '../core/chat/model';
 import { createRequiredContext } from './create-required-context';
 
-export interface LoadedChat {
+interface LoadedChat {
   chatImport: ChatImport;
   chat: Chat;
 }

@@ -7,6 +7,7 @@ import { writeLargePageExport } from '../support/large-page-export';
 import { pauseMethod } from '../support/pause-method';
 import { renderApp } from '../support/render-app';
 import { pressButton, pressControl, renderChat } from '../support/render-chat';
+import { listStoredPaths } from '../support/stored-files';
 import { writeTranscriptSource } from '../support/transcript-source';
 
 const getServices = setUpTestServices();
@@ -19,9 +20,9 @@ const GROUP_LINES = [
 ];
 
 const getExportButton = () => screen.getByRole('button', { name: 'Export' });
-const listStoredFiles = async () => [
-  ...(await getServices().files.listFiles('documents')),
-  ...(await getServices().files.listFiles('cache/temporary')),
+const listStoredFiles = () => [
+  ...listStoredPaths(getServices(), 'documents'),
+  ...listStoredPaths(getServices(), 'cache/temporary'),
 ];
 
 async function openExportOptions() {
@@ -104,7 +105,7 @@ describe('Progress', () => {
     fireEvent.press(exportButton);
 
     await screen.findByTestId('web-view');
-    expect(await listStoredFiles()).toHaveLength(1);
+    expect(listStoredFiles()).toHaveLength(1);
   });
 
   it('removes the partial file after Cancel', async () => {
@@ -117,7 +118,7 @@ describe('Progress', () => {
     resume();
 
     await screen.findByText(/will be exported/);
-    expect(await listStoredFiles()).toEqual([]);
+    expect(listStoredFiles()).toEqual([]);
   });
 
   it('asks before the back button stops an export', async () => {
@@ -138,7 +139,7 @@ describe('Progress', () => {
     await startWebExport();
 
     await screen.findByText('Not enough storage');
-    expect(await listStoredFiles()).toEqual([]);
+    expect(listStoredFiles()).toEqual([]);
   });
 
   it('succeeds on a retry after a failure', async () => {
@@ -149,7 +150,7 @@ describe('Progress', () => {
     await pressButton('Try again');
 
     await screen.findByTestId('web-view');
-    expect(await listStoredFiles()).toHaveLength(1);
+    expect(listStoredFiles()).toHaveLength(1);
   });
 
   it('goes back from the Viewer to an export that is still running', async () => {
@@ -177,7 +178,7 @@ describe('Progress', () => {
 
     resume();
 
-    await waitFor(async () => expect(await getServices().files.listFiles('documents')).toHaveLength(1));
+    await waitFor(() => expect(listStoredPaths(getServices(), 'documents')).toHaveLength(1));
     expect(screen.getByText(/Another chat/)).toBeOnTheScreen();
   });
 });

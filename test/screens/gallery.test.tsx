@@ -19,15 +19,20 @@ async function openGallery(): Promise<void> {
   });
 }
 
-it('opens on the tapped photo, with its sender, date and caption, and shares it', async () => {
+it('opens on the tapped photo, with its sender, date and caption', async () => {
   await openGallery();
-
-  await pressButton('Share photo');
 
   expect(screen.getByText('2 of 2')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Sam' })).toBeOnTheScreen();
   expect(screen.getByText('4 Apr 2024, 10:04')).toBeOnTheScreen();
   expect(screen.getByText(/^The boiler stopped/)).toBeOnTheScreen();
+});
+
+it('shares the photo on screen', async () => {
+  await openGallery();
+
+  await pressButton('Share photo');
+
   expect(getServices().shareSheet.shareFile).toHaveBeenCalledWith(expect.stringMatching(/portrait\.jpg$/));
 });
 

@@ -1,10 +1,13 @@
 import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import type { ImportSource } from '../../src/services/import-sources';
+import { createStore } from '../../src/store/create-store';
+import { selectChatImports } from '../../src/store/imports-slice';
 import { setUpTestServices } from '../support/create-test-services';
 import { pauseMethod } from '../support/pause-method';
 import { renderApp } from '../support/render-app';
 import { pressButton } from '../support/render-chat';
+import { deleteStoredPath, listStoredPaths } from '../support/stored-files';
 import { writeTranscriptSource } from '../support/transcript-source';
 
 const getServices = setUpTestServices();
@@ -55,7 +58,7 @@ it('keeps both chats when a second share arrives during an import', async () => 
   resume();
 
   await screen.findByText(/Hello from Ben/);
-  expect(await getServices().files.listNames('cache/imports')).toHaveLength(2);
+  expect(selectChatImports(createStore(getServices()).getState())).toHaveLength(2);
 });
 
 it('still reports a failed import when a second share follows it', async () => {
@@ -113,7 +116,7 @@ it('leaves nothing behind after Cancel', async () => {
   resume();
 
   await screen.findByRole('button', { name: /Choose a file/ });
-  expect(await getServices().files.listFiles('cache')).toEqual([]);
+  expect(listStoredPaths(getServices(), 'cache')).toEqual([]);
 });
 
 it('leaves nothing behind when the record cannot be saved', async () => {
@@ -125,7 +128,7 @@ it('leaves nothing behind when the record cannot be saved', async () => {
   shareSource(writeChat('Ana'));
 
   await screen.findByText('Not enough storage');
-  expect(await getServices().files.listFiles('cache')).toEqual([]);
+  expect(listStoredPaths(getServices(), 'cache')).toEqual([]);
 });
 
 it('explains a chat that the system cleared from the cache', async () => {
@@ -133,7 +136,7 @@ it('explains a chat that the system cleared from the cache', async () => {
   shareSource(writeChat('Ana'));
   await screen.findByText(/Hello from Ana/);
   await pressButton('Back');
-  await getServices().files.delete('cache/imports');
+  deleteStoredPath(getServices(), 'cache/imports');
 
   await pressButton(/Ana/);
 

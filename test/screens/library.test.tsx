@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { setUpTestServices } from '../support/create-test-services';
 import { renderApp } from '../support/render-app';
 import { getInstantDaysAgo, seedChatImport, seedExportFile, writeStorageFile } from '../support/seed-library';
+import { deleteStoredPath, listStoredPaths } from '../support/stored-files';
 
 const getServices = setUpTestServices();
 
@@ -55,7 +56,7 @@ describe('Library', () => {
 
   it('says so when the file to share is gone', async () => {
     const { services, file } = await renderLibrary();
-    await services.files.delete(file.path);
+    deleteStoredPath(services, file.path);
 
     startRowAction('share');
 
@@ -85,7 +86,7 @@ describe('Library', () => {
     fireEvent.press(within(await screen.findByLabelText('Delete this file?')).getByRole('button', { name: 'Cancel' }));
 
     expect(listRowLabels()).toHaveLength(2);
-    expect(await services.files.getInfo(file.path)).not.toBeNull();
+    expect(listStoredPaths(services, 'documents')).toContain(file.path);
   });
 
   it('closes the keyboard before it shows a prompt', async () => {
@@ -139,7 +140,7 @@ describe('Recent chats', () => {
 
   it('explains an import that the system cleared from the cache', async () => {
     const services = getServices();
-    await services.files.delete(seedChatImport(services).workDir);
+    deleteStoredPath(services, seedChatImport(services).workDir);
     await renderApp(services);
 
     fireEvent.press(getButton(/Lisbon trip/));

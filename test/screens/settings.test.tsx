@@ -6,6 +6,7 @@ import { setUpTestServices } from '../support/create-test-services';
 import { renderApp } from '../support/render-app';
 import { pressButton } from '../support/render-chat';
 import { seedChatImport, seedExportFile } from '../support/seed-library';
+import { listStoredPaths } from '../support/stored-files';
 
 const getServices = setUpTestServices();
 
@@ -69,7 +70,7 @@ describe('Settings', () => {
 
     await screen.findByText('No imported chats');
     await waitFor(async () => expect(await services.files.listNames('cache/imports')).toEqual([]));
-    expect(await services.files.getInfo(file.path)).not.toBeNull();
+    expect(listStoredPaths(services, 'documents')).toContain(file.path);
   });
 
   it('credits every bundled font and shows the licence', async () => {

@@ -8,6 +8,7 @@ import type { WebViewProps } from '../../src/services/web-view';
 import { setUpTestServices } from '../support/create-test-services';
 import { renderApp } from '../support/render-app';
 import { seedExportFile } from '../support/seed-library';
+import { deleteStoredPath } from '../support/stored-files';
 
 const getServices = setUpTestServices();
 
@@ -108,7 +109,7 @@ describe('Viewer', () => {
 
   it('offers to remove a file that has disappeared', async () => {
     const { services, file } = await renderViewer('pdf');
-    await services.files.delete(file.path);
+    deleteStoredPath(services, file.path);
 
     postToApp({ type: 'readRange', requestId: 0, offset: 0, length: 1 });
     fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));

@@ -25,7 +25,7 @@ const TONE_CLASSES = {
 
 export type TextTone = keyof typeof TONE_CLASSES;
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: keyof typeof VARIANT_CLASSES;
   tone?: TextTone;
 }

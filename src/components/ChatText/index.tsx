@@ -8,6 +8,7 @@ import { splitIntoRuns } from '../../core/chat/text-runs';
 import { useOpenLink } from '../../hooks/use-open-link';
 import { selectTypeface } from '../../styles/fonts';
 import { MAX_FONT_SCALE } from '../AppText';
+import { addDirectionMarks } from './add-direction-marks';
 import { getDecorationLine, getFontStyle } from './segment-style';
 import { splitAtMatches, type TextSegment } from './split-at-matches';
 
@@ -80,7 +81,7 @@ export function ChatText(props: ChatTextProps) {
         textAlign: textAlign ?? (direction === 'rtl' ? 'right' : 'left'),
       }}
     >
-      {segments.map(renderSegment)}
+      {addDirectionMarks(segments).map(renderSegment)}
     </Text>
   );
 }

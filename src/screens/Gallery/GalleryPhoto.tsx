@@ -8,6 +8,7 @@ import { Icon } from '../../components/Icon';
 import { useServices } from '../../contexts/services-context';
 import type { MediaFile } from '../../core/chat/model';
 import { useMediaMetadata } from '../../hooks/use-media-metadata';
+import { usePhotoBackdrop } from '../../hooks/use-photo-backdrop';
 
 interface GalleryPhotoProps {
   file: MediaFile;
@@ -22,6 +23,7 @@ const MAX_FULL_RESOLUTION_PIXEL_COUNT = 13_000_000;
 export function GalleryPhoto({ file, label, containerSize }: GalleryPhotoProps) {
   const { files } = useServices();
   const metadata = useMediaMetadata('photo', file);
+  const backgroundColor = usePhotoBackdrop(file);
   const [hasFailed, setHasFailed] = useState(false);
   if (!metadata) return <View style={containerSize} />;
 
@@ -47,7 +49,7 @@ export function GalleryPhoto({ file, label, containerSize }: GalleryPhotoProps) 
       cachePolicy="none"
       allowDownscaling={widthPx * heightPx > MAX_FULL_RESOLUTION_PIXEL_COUNT}
       onError={() => setHasFailed(true)}
-      style={fitContainer(widthPx / heightPx, containerSize)}
+      style={{ ...fitContainer(widthPx / heightPx, containerSize), backgroundColor }}
     />
   );
 }

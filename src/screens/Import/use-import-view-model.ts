@@ -12,7 +12,7 @@ import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
 import { dequeueSource, discardPendingSources, runImport } from '../../store/import-thunks';
 import { selectHasPendingSource, sourceEnqueued } from '../../store/imports-slice';
 
-export type ImportState =
+type ImportState =
   | { status: 'idle' }
   | { status: 'running'; sourceName: string; progress: ImportProgress; isCancelling: boolean }
   | { status: 'failed'; sourceName: string; errorCode: ErrorCode }

@@ -1,8 +1,12 @@
+import { Image } from 'expo-image';
 import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
+import sharp from 'sharp';
 
+import { createImportSource } from '../../../dev/node/source-reader';
 import { setUpTestServices } from '../../support/create-test-services';
 import { createFakeAudio } from '../../support/fake-audio';
 import { pressButton, renderChat, renderEdgeCaseChat, renderSampleChat, searchChat } from '../../support/render-chat';
+import { writeStorageFile } from '../../support/seed-library';
 import { writeTranscriptSource } from '../../support/transcript-source';
 
 const getServices = setUpTestServices();
@@ -29,6 +33,15 @@ describe('messages', () => {
 
     expect(screen.getByText('مرحبا')).toHaveStyle({ writingDirection: 'rtl', fontFamily: 'NotoSansArabic_400Regular' });
     expect(await screen.findByText('Hello')).toHaveStyle({ writingDirection: 'ltr', fontFamily: 'Inter_400Regular' });
+  });
+
+  it('keeps a phone number in right-to-left text in order, also across a search match', async () => {
+    await renderLines(['15/03/2024, 14:05 - Ana: أضاف +44 7700 900123']);
+
+    await searchChat('7700');
+
+    await screen.findByTestId('active-match');
+    expect(screen.getByText('أضاف \u202A+44 7700 900123\u202C')).toBeOnTheScreen();
   });
 
   it.each([
@@ -70,6 +83,27 @@ describe('messages', () => {
 
     expect(await screen.findByText(/could not be shared/)).toBeOnTheScreen();
     expect(shareFile.mock.calls).toEqual([[expect.stringMatching(/signed copy\.pdf$/)]]);
+  });
+});
+
+describe('a photo sent as a document', () => {
+  async function renderReceipt(): Promise<void> {
+    const image = sharp({ create: { width: 8, height: 8, channels: 4, background: 'transparent' } });
+    writeStorageFile(getServices(), 'chat/Receipt.png', await image.png().toBuffer());
+    writeStorageFile(getServices(), 'chat/chat.txt', '15/03/2024, 14:05 - Ana: Receipt.png (file attached)');
+    await renderChat(getServices(), createImportSource(getServices().root.resolvePath('chat')));
+  }
+
+  it('shows its file name', async () => {
+    await renderReceipt();
+
+    expect(screen.getByText('Receipt.png')).toBeOnTheScreen();
+  });
+
+  it('has a white backdrop', async () => {
+    await renderReceipt();
+
+    await waitFor(() => expect(screen.UNSAFE_getByType(Image).props.style).toMatchObject({ backgroundColor: 'white' }));
   });
 });
 

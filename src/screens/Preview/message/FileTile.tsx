@@ -1,16 +1,14 @@
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { ChatText } from '../../../components/ChatText';
 import { Icon, type IconName } from '../../../components/Icon';
-import { useTheme } from '../../../contexts/theme-context';
 import { MEDIA_LABELS } from '../../../core/chat/media-labels';
 import type { Media, MediaFile, MediaType } from '../../../core/chat/model';
-import { getSearchedFileName } from '../../../core/chat/search';
 import { formatBytes, formatDuration } from '../../../core/format/quantities';
 import { useMediaMetadata } from '../../../hooks/use-media-metadata';
 import { useShareAttachment } from '../../../hooks/use-share-attachment';
 import { useBubble } from './bubble-context';
+import { FileName } from './FileName';
 
 const MEDIA_ICONS: Record<MediaType, IconName> = {
   photo: 'image-outline',
@@ -24,24 +22,6 @@ const MEDIA_ICONS: Record<MediaType, IconName> = {
 };
 
 const TILE_CLASSES = 'flex-row items-center gap-2.5 rounded-[14px] p-2 pr-3';
-
-function FileName({ media, isMuted = false }: { media: Media; isMuted?: boolean }) {
-  const { colors } = useTheme();
-  const { textTone, mutedTone, highlight } = useBubble();
-  const isSearched = getSearchedFileName(media) !== null;
-  return (
-    <ChatText
-      content={media.fileName ?? MEDIA_LABELS[media.type]}
-      color={colors[isMuted ? mutedTone : textTone]}
-      fontSize={isMuted ? 12 : 13}
-      emphasis={isMuted ? undefined : 'bold'}
-      textAlign="left"
-      numberOfLines={isSearched ? undefined : 1}
-      ellipsizeMode="middle"
-      highlight={isSearched ? highlight : null}
-    />
-  );
-}
 
 interface FileTileProps {
   media: Media;

@@ -6,7 +6,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useServices } from '../../../contexts/services-context';
 import { MEDIA_LABELS } from '../../../core/chat/media-labels';
 import type { Media, MediaFile } from '../../../core/chat/model';
+import { usePhotoBackdrop } from '../../../hooks/use-photo-backdrop';
 import { useBubble } from './bubble-context';
+import { ChosenFileName } from './FileName';
 import { FileTile } from './FileTile';
 import { useMessageContext } from './message-context';
 
@@ -26,6 +28,7 @@ export function InlineImage({ media, file, aspectRatio }: InlineImageProps) {
   const { files } = useServices();
   const { openPhoto } = useMessageContext();
   const { message, sender, insetClassName } = useBubble();
+  const backgroundColor = usePhotoBackdrop(file);
   const isMotionReduced = useReducedMotion();
   // It holds the file, not a flag, because the row is recycled.
   const [failedFile, setFailedFile] = useState<MediaFile | null>(null);
@@ -48,16 +51,23 @@ export function InlineImage({ media, file, aspectRatio }: InlineImageProps) {
   }
 
   return (
-    <Pressable
-      role="button"
-      aria-label={`Photo from ${sender.name}`}
-      onPress={() => openPhoto(message.index)}
-      className={`overflow-hidden rounded-[14px] active:opacity-80 ${insetClassName}`}
-    >
-      <Image
-        {...imageProps}
-        style={{ width: '100%', aspectRatio: Math.min(Math.max(aspectRatio, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO) }}
-      />
-    </Pressable>
+    <>
+      <Pressable
+        role="button"
+        aria-label={`Photo from ${sender.name}`}
+        onPress={() => openPhoto(message.index)}
+        className={`overflow-hidden rounded-[14px] active:opacity-80 ${insetClassName}`}
+      >
+        <Image
+          {...imageProps}
+          style={{
+            width: '100%',
+            backgroundColor,
+            aspectRatio: Math.min(Math.max(aspectRatio, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO),
+          }}
+        />
+      </Pressable>
+      <ChosenFileName media={media} />
+    </>
   );
 }

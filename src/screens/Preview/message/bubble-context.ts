@@ -4,7 +4,7 @@ import type { Message } from '../../../core/chat/model';
 import type { Sender } from '../senders';
 
 /** What the parts of one bubble share. */
-export interface BubbleContextValue {
+interface BubbleContextValue {
   message: Message;
   sender: Sender;
   /** True when the content is drawn on the accent fill. */
