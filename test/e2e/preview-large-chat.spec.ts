@@ -95,6 +95,18 @@ test('with 100,000 messages, jumps land on their row and few rows are mounted', 
     expect((await listVisibleIndexes(page))[0]).toBeGreaterThan(30_000);
   });
 
+  await test.step('the list keeps its position below another screen', async () => {
+    await waitUntilListIsIdle(page);
+    const [expectedIndex] = await listVisibleIndexes(page);
+    await getButton(page, 'Close search').click();
+
+    await getButton(page, 'Export').click();
+    await page.getByText('will be exported').waitFor();
+    await getButton(page, 'Back').click();
+
+    await expect(getRow(page, expectedIndex ?? -1)).toBeInViewport();
+  });
+
   await test.step('the scroll thumb reaches the last message and the first', async () => {
     for (const [y, index] of [
       [843, messages.length - 1],

@@ -9,6 +9,8 @@
       html, body { height: 100%; overflow: hidden; }
       body { display: flex; align-items: center; justify-content: center; gap: 32px; }
       #root { display: flex; position: relative; width: 100%; height: 100%; overflow: hidden; }
+      /* A covered screen keeps its layout, as on a phone. With rows of no height, a list would load the whole chat. */
+      #root [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
       #root input:focus { outline: none; }
       aside { display: none; gap: 24px; width: 220px; color: #19181f; font: 14px/1.5 system-ui, sans-serif; }
       aside #back { padding: 8px; border-radius: 8px; background: #fff; }
