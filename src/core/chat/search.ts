@@ -2,7 +2,7 @@ import { getChosenFileName } from '../parser/media-names';
 import { yieldToUi } from '../tasks/task';
 import { prependCallerName } from './call-notice';
 import { getFormattedText } from './formatted-text';
-import type { Media, Message } from './model';
+import type { Message } from './model';
 import { findMatchRanges, foldText, replaceLineBreaks } from './search-folding';
 
 const BATCH_CHARACTER_COUNT = 16_000;
@@ -17,13 +17,9 @@ type FoldedBatch = string[];
 
 const foldedBatchCache = new WeakMap<readonly Message[], FoldedBatch[]>();
 
-export function getSearchedFileName(media: Media | null): string | null {
-  return media && getChosenFileName(media);
-}
-
 function listSearchedFields(message: Message): string[] {
   const fields = [prependCallerName(message, getFormattedText(message)).text];
-  const fileName = getSearchedFileName(message.media);
+  const fileName = message.media && getChosenFileName(message.media);
   if (fileName !== null) fields.push(fileName);
   return message.pollOptions ? fields.concat(message.pollOptions.map(({ label }) => label)) : fields;
 }
