@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Screen } from '../../components/Screen';
@@ -24,6 +25,8 @@ export function ExportOptionsScreen() {
   const viewModel = useExportOptionsViewModel();
   const { options, changeOptions, openSheetName, openSheet, closeSheet, selectionError } = viewModel;
   const optionsProps = { options, onChange: changeOptions };
+  // The lower sections mount in a second, interruptible render, so that the screen opens without a long block.
+  const hasLowerSections = useDeferredValue(true, false);
 
   return (
     <Screen hasBottomBar>
@@ -37,14 +40,18 @@ export function ExportOptionsScreen() {
             onChange={(format) => changeOptions({ format })}
           />
           {options.format === 'pdf' ? <PdfSections {...optionsProps} /> : <WebLookSection {...optionsProps} />}
-          <IncludeSection {...optionsProps} />
-          <MessagesSection
-            {...optionsProps}
-            selectionError={selectionError}
-            onOpenPeople={() => openSheet('people')}
-            onOpenDates={() => openSheet('dates')}
-          />
-          <RecordSection {...optionsProps} onReviewNumbers={() => openSheet('numbers')} />
+          {hasLowerSections && (
+            <>
+              <IncludeSection {...optionsProps} />
+              <MessagesSection
+                {...optionsProps}
+                selectionError={selectionError}
+                onOpenPeople={() => openSheet('people')}
+                onOpenDates={() => openSheet('dates')}
+              />
+              <RecordSection {...optionsProps} onReviewNumbers={() => openSheet('numbers')} />
+            </>
+          )}
         </ScrollView>
         <ExportBar
           messageCount={viewModel.messageCount}
