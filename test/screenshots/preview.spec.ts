@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { writeFileSync } from 'node:fs';
+import sharp from 'sharp';
 
 import { closeSheet, getButton } from '../e2e/support/controls';
 import { openChat, test } from '../e2e/support/fixtures';
@@ -15,6 +17,11 @@ import { writeEdgeCaseExport } from '../support/edge-case-export';
 import { saveScreenshot } from './save-screenshot';
 
 const PAGE_HEIGHT_PX = 640;
+const RECEIPT_SVG = '<svg width="600" height="400"><text x="40" y="220" font-size="72">Total 42.00</text></svg>';
+const RECEIPT_LINES = [
+  '15/03/2024, 14:05 - Ana: Receipt.png (file attached)',
+  '15/03/2024, 14:06 - Ben: أضاف +44 7700 900123',
+];
 
 async function savePages(page: Page, name: string, pageCount: number): Promise<void> {
   for (let pageNumber = 1; pageNumber <= pageCount; pageNumber += 1) {
@@ -66,6 +73,16 @@ test('a GIF with its file', async ({ page }) => {
   await openSampleChat(page, { platform: 'ios', messageCount: 36 });
   await scrollUntilVisible(page, getButton(page, /GIF ·/));
   await saveScreenshot(page, 'preview-gif');
+});
+
+test('a transparent photo sent as a document', async ({ page }, testInfo) => {
+  const [photoPath, transcriptPath] = [testInfo.outputPath('Receipt.png'), testInfo.outputPath('Ana.txt')];
+  await sharp(Buffer.from(RECEIPT_SVG)).toFile(photoPath);
+  writeFileSync(transcriptPath, RECEIPT_LINES.join('\n'));
+  await openChat(page, [photoPath, transcriptPath]);
+  await saveScreenshot(page, 'preview-document-photo');
+  await getButton(page, 'Photo from Ana').click();
+  await saveScreenshot(page, 'gallery-transparent');
 });
 
 test('the scroll thumb', async ({ page }) => {

@@ -49,6 +49,7 @@ export function ScrollThumb({ fraction, isScrolling, getDate, onSeek }: ScrollTh
       )}
       {isScrolling || isPressed ? (
         <View
+          key="handle"
           {...responderProps}
           testID="scroll-thumb"
           className="absolute right-0 w-11 select-none items-end"
@@ -60,6 +61,7 @@ export function ScrollThumb({ fraction, isScrolling, getDate, onSeek }: ScrollTh
         </View>
       ) : (
         <View
+          key="bar"
           className="pointer-events-none absolute right-[3px] w-1 rounded-full bg-textMuted opacity-60"
           style={thumbStyle}
         />
