@@ -1,7 +1,9 @@
 import { toAsciiDigits } from './digits';
 
+const MARK_CHARACTERS = '\\u200e\\u200f\\u202a-\\u202e\\ufeff';
+
 // Every quantifier is bounded, so a match costs constant time on any line.
-const MARKS = '[\\u200e\\u200f\\u202a-\\u202e\\ufeff]{0,4}';
+const MARKS = `[${MARK_CHARACTERS}]{0,4}`;
 const WORD_CHARACTER = '[^\\d:\\]]';
 const DATE_SEPARATOR = '[\\u200e\\u200f]?[-/.]\\s?';
 const DATE = `\\d{1,4}${DATE_SEPARATOR}\\d\\d?${DATE_SEPARATOR}\\d{1,4}`;
@@ -17,9 +19,12 @@ const TIME_FIRST_PATTERN = new RegExp(
 );
 
 /** The digits of the Arabic, Indic and South-East Asian scripts lie in these blocks, among letters. */
-const NATIVE_START_PATTERN = new RegExp(
-  `^${MARKS}\\[?${MARKS}[\\u0660-\\u0669\\u06f0-\\u06f9\\u0966-\\u17e9\\uff10-\\uff19]`,
-);
+const NATIVE_DIGIT_BLOCKS = '\\u0660-\\u0669\\u06f0-\\u06f9\\u0966-\\u17e9\\uff10-\\uff19';
+const NATIVE_START_PATTERN = new RegExp(`^${MARKS}\\[?${MARKS}[${NATIVE_DIGIT_BLOCKS}]`);
+
+/** Rejects most continuation lines with one match. */
+const START_PATTERN = new RegExp(`^[${MARK_CHARACTERS}[\\d${NATIVE_DIGIT_BLOCKS}]`);
+
 const MAX_HEADER_LENGTH = 96;
 
 /** The parts of `[15/03/24, 2:05:33 PM] `, with ASCII digits. */
@@ -59,6 +64,7 @@ function matchTimeFirst(line: string): HeaderMatch | null {
 
 /** Tests the form only, so the date and the time can be impossible. */
 export function matchHeader(line: string): HeaderMatch | null {
+  if (!START_PATTERN.test(line)) return null;
   const dateFirstMatch = matchDateFirst(line);
   if (dateFirstMatch) return dateFirstMatch;
   if (!NATIVE_START_PATTERN.test(line)) return matchTimeFirst(line);
