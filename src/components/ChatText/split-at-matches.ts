@@ -1,4 +1,4 @@
-import type { TextRange } from '../../core/chat/search-folding';
+import type { TextRange } from '../../core/chat/model';
 import type { TextRun } from '../../core/chat/text-runs';
 
 export interface TextSegment extends TextRun {

@@ -95,10 +95,14 @@ export interface Chat {
 /** `leftToRight` is no markup of the chat: only `splitIntoRuns` adds it. */
 export type SpanStyle = 'bold' | 'italic' | 'strike' | 'mono' | 'link' | 'email' | 'mention' | 'leftToRight';
 
-/** Covers `text.slice(start, end)`. Two spans are disjoint or nested. */
-export interface TextSpan {
+/** Covers `text.slice(start, end)`. */
+export interface TextRange {
   start: number;
   end: number;
+}
+
+/** Two spans are disjoint or nested. */
+export interface TextSpan extends TextRange {
   style: SpanStyle;
 }
 

@@ -1,8 +1,4 @@
-/** Covers `text.slice(start, end)`. */
-export interface TextRange {
-  start: number;
-  end: number;
-}
+import type { TextRange } from './model';
 
 /**
  * Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, the tatweel, joiners and variation selectors.

@@ -1,10 +1,9 @@
 import type { ChatImport } from '../../chat/chat-import';
-import type { Chat } from '../../chat/model';
+import type { Chat, TextRange } from '../../chat/model';
 import type { ExportOptions } from '../export-options';
 import { buildEntries } from './build-entries';
 import { buildTitle } from './build-title';
 import { createDocumentContext } from './document-context';
-import type { TextRange } from './text-edits';
 
 /** The most characters of context on each side of a number. */
 const CONTEXT_LENGTH = 32;

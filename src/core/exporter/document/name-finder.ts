@@ -1,4 +1,4 @@
-import type { TextRange } from './text-edits';
+import type { TextRange } from '../../chat/model';
 
 export interface NameMatch<Value> extends TextRange {
   value: Value;

@@ -1,9 +1,4 @@
-import type { FormattedText, TextSpan } from '../../chat/model';
-
-export interface TextRange {
-  start: number;
-  end: number;
-}
+import type { FormattedText, TextRange, TextSpan } from '../../chat/model';
 
 export interface TextEdit extends TextRange {
   replacement: string;

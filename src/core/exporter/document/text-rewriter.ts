@@ -1,11 +1,11 @@
-import type { FormattedText, Participant } from '../../chat/model';
+import type { FormattedText, Participant, TextRange } from '../../chat/model';
 import type { ExportOptions } from '../export-options';
 import { continuesName } from './name-finder';
 import type { ParticipantIndex } from './participant-index';
 import { HIDDEN_TEXT, hideNumbersInName } from './participant-labels';
 import { findPhoneNumbers } from './phone-numbers/find-phone-numbers';
 import type { PhoneNumber } from './phone-numbers/literal-numbers';
-import { createContainmentTest, editFormattedText, editText, type TextEdit, type TextRange } from './text-edits';
+import { createContainmentTest, editFormattedText, editText, type TextEdit } from './text-edits';
 
 /** An iPhone export puts this counter before the name of each attachment. No phone number has its form. */
 const ATTACHMENT_COUNTER_PATTERN = /^000\d{5}-/;

@@ -31,7 +31,7 @@ export function renderPageSummary({ title, summary, entries }: ExportDocument): 
 ${renderTotals(summary)}
 ${renderSenders(summary.senders)}
 ${summary.notes.length > 0 && html`<p class="notes">${summary.notes.join(' ')}</p>`}
-${entries.some(hasVoiceNote) && VOICE_ADVICE}
+${summary.mediaCount > 0 && entries.some(hasVoiceNote) && VOICE_ADVICE}
 </header>
 `;
 }

@@ -1,4 +1,4 @@
-import type { TextRange } from '../text-edits';
+import type { TextRange } from '../../../chat/model';
 import { DIGIT_SYMBOLS, normalizeDigits } from './digit-symbols';
 
 export const MIN_DIGIT_COUNT = 7;

@@ -1,5 +1,4 @@
-import type { Participant } from '../../../chat/model';
-import type { TextRange } from '../text-edits';
+import type { Participant, TextRange } from '../../../chat/model';
 import { trimAdjacentDigits } from './adjacent-digits';
 import {
   countDigits,
