@@ -23,13 +23,10 @@ interface DayTemplate {
 
 /** Returns the header of a line that differs from the template only in a known hour. This needs no pattern. */
 function deriveHeader({ header, dateText, knownHours }: DayTemplate, text: string, start: number): Header | null {
-  const { date, ending, endingIndex, isMarked } = header;
-  if (!text.startsWith(dateText, start) || !text.startsWith(ending, start + endingIndex)) return null;
-  const hourText = text.slice(start + dateText.length, start + header.start.length);
-  const hour = knownHours.get(hourText);
-  return hour
-    ? { date, hour, start: text.slice(start, start + header.start.length), ending, endingIndex, isMarked }
-    : null;
+  if (!text.startsWith(dateText, start) || !text.startsWith(header.ending, start + header.endingIndex)) return null;
+  const minutesStart = start + header.minutesIndex;
+  const hour = knownHours.get(text.slice(start + dateText.length, minutesStart));
+  return hour ? { ...header, hour, start: text.slice(start, minutesStart) } : null;
 }
 
 export function createHeaderParser(): HeaderParser {
@@ -65,7 +62,9 @@ export function createHeaderParser(): HeaderParser {
       hour,
       start: line.slice(0, minutesIndex),
       ending,
+      minutesIndex,
       endingIndex,
+      contentIndex: match.length,
       isMarked: hasMarkAt(line, 0),
     };
     if (!isTimeFirst && isReusable(header)) {

@@ -16,23 +16,10 @@ function parseMinutes(text: string): Minutes | null {
 }
 
 export function createRecordReader({ parseHeader }: HeaderParser): RecordReader {
-  const minutesByDigits = new Map<number, Minutes | null>();
+  const getMinutes = memoize(parseMinutes);
   const getLabel = memoize(parseLabel);
   const recentLabelsByStartCode = new Map<number, Label>();
   let previousHeader: Header | null = null;
-
-  /** The cache key holds the low four bits of each digit's code, so a cached value costs no string allocation. */
-  function readMinutes(text: string, start: number, end: number): Minutes | null {
-    let key = ((text.charCodeAt(start) & 15) << 4) | (text.charCodeAt(start + 1) & 15);
-    if (end - start > 2) {
-      key |= 0x10000 | ((text.charCodeAt(end - 2) & 15) << 12) | ((text.charCodeAt(end - 1) & 15) << 8);
-    }
-    const cachedMinutes = minutesByDigits.get(key);
-    if (cachedMinutes && text.startsWith(cachedMinutes.text, start)) return cachedMinutes;
-    const minutes = parseMinutes(text.slice(start, end));
-    minutesByDigits.set(key, minutes);
-    return minutes;
-  }
 
   function readLabel(content: string): Label | null {
     const label = getLabel(findLabelText(content));
@@ -52,13 +39,12 @@ export function createRecordReader({ parseHeader }: HeaderParser): RecordReader 
       if (!header) return null;
       if (isReusable(header)) previousHeader = header;
     }
-    const minutes = readMinutes(text, start + header.start.length, start + header.endingIndex);
+    const minutes = getMinutes(text.slice(start + header.minutesIndex, start + header.endingIndex));
     if (!minutes) return null;
 
-    const labelStart = start + header.endingIndex + header.ending.length;
-    const recentLabel = recentLabelsByStartCode.get(text.charCodeAt(labelStart));
-    const isRecent = recentLabel && labelStart < end && text.startsWith(recentLabel.text, labelStart);
-    const label = isRecent ? recentLabel : readLabel(text.slice(labelStart, end));
+    const labelStart = start + header.contentIndex;
+    let label = recentLabelsByStartCode.get(text.charCodeAt(labelStart)) ?? null;
+    if (!label || !text.startsWith(label.text, labelStart)) label = readLabel(text.slice(labelStart, end));
     const body = text.slice(label ? labelStart + label.text.length : labelStart, end);
     return { header, minutes, label, body };
   };

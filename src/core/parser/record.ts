@@ -10,7 +10,10 @@ export interface Header {
   start: string;
   /** The text after the minutes and seconds. */
   ending: string;
+  /** The offsets in the line of the minutes, of `ending`, and of the text after the header. */
+  minutesIndex: number;
   endingIndex: number;
+  contentIndex: number;
   /** True when a direction mark precedes the header, which is how an iPhone flags media. */
   isMarked: boolean;
 }
