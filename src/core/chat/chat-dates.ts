@@ -2,22 +2,23 @@ import { getCalendarDate } from '../format/dates';
 import type { CalendarDate, Chat, Message } from './model';
 
 interface ChatDates {
-  /** The dates that have a message. */
+  /** The dates that have a message, in ascending order. */
   dates: ReadonlySet<CalendarDate>;
   firstDate: CalendarDate;
   lastDate: CalendarDate;
+  firstMessagesByDate: ReadonlyMap<CalendarDate, Message>;
 }
 
 function collectChatDates(messages: readonly Message[]): ChatDates {
-  const dates = new Set<CalendarDate>();
+  const firstMessagesByDate = new Map<CalendarDate, Message>();
   let date: CalendarDate | null = null;
-  for (const { sentAt } of messages) {
-    if (date !== null && sentAt.startsWith(date)) continue;
-    date = getCalendarDate(sentAt);
-    dates.add(date);
+  for (const message of messages) {
+    if (date !== null && message.sentAt.startsWith(date)) continue;
+    date = getCalendarDate(message.sentAt);
+    if (!firstMessagesByDate.has(date)) firstMessagesByDate.set(date, message);
   }
-  const sortedDates = [...dates].sort();
-  return { dates, firstDate: sortedDates[0] ?? '', lastDate: sortedDates.at(-1) ?? '' };
+  const dates = [...firstMessagesByDate.keys()].sort();
+  return { dates: new Set(dates), firstDate: dates[0] ?? '', lastDate: dates.at(-1) ?? '', firstMessagesByDate };
 }
 
 const chatDatesCache = new WeakMap<readonly Message[], ChatDates>();
@@ -27,4 +28,11 @@ export function getChatDates({ messages }: Chat): ChatDates {
   const chatDates = chatDatesCache.get(messages) ?? collectChatDates(messages);
   chatDatesCache.set(messages, chatDates);
   return chatDates;
+}
+
+/** Returns the first message of the earliest day on or after `date`. A message of a later day can precede it. */
+export function findMessageByDate(chat: Chat, date: CalendarDate): Message | null {
+  const { dates, firstMessagesByDate } = getChatDates(chat);
+  const earliestDate = [...dates].find((candidate) => candidate >= date);
+  return firstMessagesByDate.get(earliestDate ?? date) ?? null;
 }

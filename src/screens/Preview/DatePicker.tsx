@@ -5,8 +5,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Calendar } from '../../components/Calendar';
 import { useLoadedChat } from '../../contexts/loaded-chat-context';
-import { getChatDates } from '../../core/chat/chat-dates';
-import { findMessageByDate } from '../../core/chat/search-by-date';
+import { findMessageByDate, getChatDates } from '../../core/chat/chat-dates';
 import { getCalendarDate } from '../../core/format/dates';
 import type { ScrollTarget } from './list/use-message-window';
 
@@ -35,7 +34,7 @@ export function DatePicker({ visibleIndex, onJump }: DatePickerProps) {
         min={firstDate}
         max={lastDate}
         markedDates={dates}
-        onChange={(date) => jumpToMessage(findMessageByDate(messages, date)?.index ?? lastIndex)}
+        onChange={(date) => jumpToMessage(findMessageByDate(chat, date)?.index ?? lastIndex)}
       />
       <View className="flex-row flex-wrap gap-3 px-6 pt-2">
         <Button label="Oldest" icon="arrow-up" variant="secondary" className="grow" onPress={() => jumpToMessage(0)} />

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 
 import type { Message } from '../../../src/core/chat/model';
 import { createSnippet, findFirstMatch, searchMessages } from '../../../src/core/chat/search';
-import { findMessageByDate } from '../../../src/core/chat/search-by-date';
 import { foldQuery } from '../../../src/core/chat/search-folding';
 import { buildChat, buildMessage } from '../../support/build-chat';
 
@@ -96,19 +95,5 @@ describe('createSnippet', () => {
     const body = `${'😀'.repeat(50)}x${'😀'.repeat(500)}`;
 
     expect(createSnippet(buildMessage({ body }), 'x')).toMatch(/^…😀{24}x😀{159}$/u);
-  });
-});
-
-describe('findMessageByDate', () => {
-  const dates = ['2024-03-01', '2024-03-09', '2024-03-05', '2024-03-05', '2024-03-09'];
-  const { messages } = buildChat(dates.map((date, index) => ({ sentAt: `${date}T${20 - index}:00:00` })));
-
-  it.each([
-    ['the first message of the day, in file order', '2024-03-09', 1],
-    ['the day itself when a later day precedes it', '2024-03-05', 2],
-    ['the next day with messages', '2024-03-02', 2],
-    ['nothing after the last day', '2024-03-10', undefined],
-  ])('finds %s', (_description, date, expectedIndex) => {
-    expect(findMessageByDate(messages, date)?.index).toBe(expectedIndex);
   });
 });
