@@ -39,9 +39,11 @@ function listCandidateOrders({ date, hour }: Header, spans: RecordSpan[], locale
   if (date.shape.startsWith('first')) return ['YMD'];
   if (date.shape.startsWith('last') || hour.family !== 'dash') return ['DMY', 'MDY'];
   if (KOREAN_PATTERN.test(hour.words)) return ['YMD'];
-  const yearFirstSpans = spans.filter(({ date: { dayNumbers } }) => (dayNumbers.DMY ?? dayNumbers.MDY) === null);
+  // A day counts once, although it can have several spans.
+  const days = spans.filter((span, index) => span.date !== spans[index - 1]?.date);
+  const yearFirstDays = days.filter(({ date: { dayNumbers } }) => (dayNumbers.DMY ?? dayNumbers.MDY) === null);
   const canStartWithYear =
-    YEAR_FIRST_LOCALE_PATTERN.test(locale) || date.shape === 'short. ' || yearFirstSpans.length > spans.length / 5;
+    YEAR_FIRST_LOCALE_PATTERN.test(locale) || date.shape === 'short. ' || yearFirstDays.length > days.length / 5;
   return canStartWithYear ? [...DATE_ORDERS] : ['DMY', 'MDY'];
 }
 

@@ -27,8 +27,8 @@ const MAX_MESSAGE_LENGTH = 65_536;
 /** This many headers in a row are taken as real on weaker evidence than a few. */
 const LONG_RUN_RECORD_COUNT = 20;
 
-/** How many earlier spans are searched for a sender. */
-const SENDER_WINDOW_SPAN_COUNT = 32;
+/** How many earlier records are searched for a sender. */
+const SENDER_WINDOW_RECORD_COUNT = 200;
 
 type GetTime = (record: TranscriptRecord) => number;
 
@@ -47,9 +47,9 @@ function exceedsMessageLength(run: SpanRun): boolean {
 }
 
 function sharesSender(run: SpanRun, earlierSpans: SpanRun): boolean {
-  const labels = new Set(run.flatMap(({ records }) => records.map(({ label }) => label)));
-  const recentSpans = earlierSpans.slice(-SENDER_WINDOW_SPAN_COUNT);
-  return recentSpans.some(({ records }) => records.some(({ label }) => label && labels.has(label)));
+  const recentRecords = earlierSpans.slice(-SENDER_WINDOW_RECORD_COUNT).flatMap(({ records }) => records);
+  const labels = new Set(recentRecords.slice(-SENDER_WINDOW_RECORD_COUNT).map(({ label }) => label));
+  return run.some(({ records }) => records.some(({ label }) => label && labels.has(label)));
 }
 
 /** Pasted lines are older than the message that holds them. Real ones lie between their neighbours. */

@@ -31,6 +31,20 @@ it('follows a change of clock format, and back', async () => {
   expect(listTimes(chat).map((time) => time.slice(11, 16))).toEqual(['09:00', '14:00', '14:01', '15:00']);
 });
 
+it('follows a change of clock format whose sender last wrote 40 days earlier', async () => {
+  const dailyLines = ['01', '02'].flatMap((month) =>
+    Array.from({ length: 20 }, (_, index) => `${String(index + 1).padStart(2, '0')}/${month}/2024, 09:00 - Ana: daily`),
+  );
+  const chat = await parseLines([
+    '31/12/2023, 09:00 - Bo: one',
+    ...dailyLines,
+    '15/03/2024, 2:00 pm - Bo: two',
+    '15/03/2024, 2:01 pm - Bo: three',
+  ]);
+
+  expect(listBodies(chat).slice(-3)).toEqual(['daily', 'two', 'three']);
+});
+
 it('reads concatenated exports, each in its own date order', async () => {
   const chat = await parseSlices([
     '15/03/2024, 09:00 - Ana: one\n',

@@ -48,3 +48,10 @@ it('refuses a file that mixes two orders under one header shape', async () => {
 it('swaps day and month, but not a year-first order', () => {
   expect((['DMY', 'MDY', 'YMD'] as const).map(swapDayAndMonth)).toEqual(['MDY', 'DMY', 'YMD']);
 });
+
+it('finds a year-first order however many messages the other days have', async () => {
+  const busyDayLines = Array.from({ length: 1000 }, () => '31/3/15, 09:00 - Ana: one');
+  const chat = await parseLines([...busyDayLines, '31/4/15, 09:00 - Ana: two']);
+
+  expect(chat.dateOrder).toBe('YMD');
+});
