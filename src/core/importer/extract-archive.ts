@@ -5,7 +5,7 @@ import { AppError, toAppError } from '../errors/app-error';
 import { throwIfCancelled, type Task } from '../tasks/task';
 import { isArchivePath, isMetadataPath, isUnsafePath, listTranscriptCandidates } from './export-paths';
 import type { ImportProgress } from './import-progress';
-import { assertFileCount, assertFreeSpace, assertNamedTranscriptSizes, assertTranscriptSize, sumBytes } from './limits';
+import { assertCandidateSizes, assertFileCount, assertFreeSpace, sumBytes } from './limits';
 
 /** `PK`, then the type of a file header, of the end of an empty archive, or of a split archive's first part. */
 const ZIP_SIGNATURES = ['80,75,3,4', '80,75,5,6', '80,75,7,8'];
@@ -25,8 +25,7 @@ function assertExtractable(entries: ArchiveEntry[]): void {
   if (candidates.length === 0 && !fileEntries.some(({ path }) => isArchivePath(path))) {
     throw new AppError('transcriptMissing', `none of ${entries.length} entries is a text file`);
   }
-  if (candidates.length === 1) assertTranscriptSize(sumBytes(candidates));
-  assertNamedTranscriptSizes(fileEntries, ({ path }) => path);
+  assertCandidateSizes(candidates, ({ path }) => path);
 }
 
 /** Checks the limits against the central directory, extracts the archive, and deletes it. */

@@ -21,6 +21,15 @@ export function assertNamedTranscriptSizes<Entry extends { bytes: number | null 
   }
 }
 
+/** `candidates` are all the transcript candidates of an export. A single one is the chat, whatever its name. */
+export function assertCandidateSizes<Entry extends { bytes: number | null }>(
+  candidates: readonly Entry[],
+  getPath: (entry: Entry) => string,
+): void {
+  if (candidates.length === 1) assertTranscriptSize(sumBytes(candidates));
+  assertNamedTranscriptSizes(candidates, getPath);
+}
+
 export function assertFileCount(fileCount: number): void {
   if (fileCount > MAX_FILE_COUNT) {
     throw new AppError('tooManyFiles', `fileCount ${fileCount} exceeds ${MAX_FILE_COUNT}`);

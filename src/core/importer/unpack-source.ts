@@ -14,7 +14,7 @@ import {
 } from './export-paths';
 import { extractArchive, hasZipSignature } from './extract-archive';
 import type { ImportProgress } from './import-progress';
-import { assertNamedTranscriptSizes, assertTranscriptSize } from './limits';
+import { assertCandidateSizes, assertTranscriptSize } from './limits';
 import { selectLikeliestText, selectTranscript } from './select-transcript';
 import type { ImportManifest } from './work-directory';
 
@@ -93,8 +93,7 @@ async function unpackFiles(context: UnpackContext, sourceFiles: SourceFile[], so
   const textFiles = listTranscriptCandidates(sourceFiles, ({ name }) => name);
   const textNames = new Set(textFiles.map(({ name }) => name));
   if (textNames.size < textFiles.length) throw new AppError('transcriptAmbiguous', 'two text files have one name');
-  if (textFiles.length === 1) assertTranscriptSize(textFiles[0]?.bytes ?? 0);
-  assertNamedTranscriptSizes(textFiles, ({ name }) => name);
+  assertCandidateSizes(textFiles, ({ name }) => name);
   await copyToContent(textFiles, false);
 
   const textEntries = await listContent(context);

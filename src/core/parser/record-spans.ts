@@ -2,7 +2,7 @@ import { forEachBatch } from '../tasks/batches';
 import type { HeaderDate } from './header-date';
 import { getRecordText, type TranscriptRecord } from './record';
 
-export type NonEmptyArray<Item> = [Item, ...Item[]];
+type NonEmptyArray<Item> = [Item, ...Item[]];
 
 /**
  * Consecutive records with one date, one header shape and one kind of line ending before them. The parser decides span
