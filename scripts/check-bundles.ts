@@ -1,9 +1,9 @@
-import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-const REPOSITORY_ROOT = path.join(__dirname, '..');
+import { runExpoCommand } from '../dev/node/expo-cli';
+
 const PLATFORMS = ['android', 'ios'];
 
 /** Metro lists a source by its path from the project root. */
@@ -12,16 +12,7 @@ const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|test)\//;
 
 function exportBundles(outputDirectory: string): void {
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  execFileSync(
-    process.execPath,
-    [require.resolve('expo/bin/cli'), 'export', ...platformArguments, '--source-maps', '--output-dir', outputDirectory],
-    {
-      cwd: REPOSITORY_ROOT,
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-      // Standard output lists each of the several hundred assets.
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
-  );
+  runExpoCommand(['export', ...platformArguments, '--source-maps', '--output-dir', outputDirectory]);
 }
 
 function readBundleSources(outputDirectory: string, platform: string): string[] {
